@@ -16,3 +16,11 @@ const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' 
 export function getPageLayout(regionCode: string | null): PageLayout {
   return regionCode !== null && LETTER_REGION_CODES.includes(regionCode) ? LETTER : A4;
 }
+
+/** The space around the page in the on-screen preview, in points. */
+export const PREVIEW_GUTTER = 18;
+
+/** Returns the width of the page and its gutters in CSS pixels (1/96 inch). */
+export function getPreviewWidth(layout: PageLayout): number {
+  return Math.ceil(((layout.width + 2 * PREVIEW_GUTTER) * 96) / 72);
+}

@@ -2,7 +2,7 @@ import type { DownloadRequest } from '@/services/media/FileStore';
 
 export type FileFormat = 'pdf' | 'csv' | 'zip' | 'txt';
 
-/** A file for the user. Its content is a local file, text to write as UTF-8, or a download. */
+/** A file for the user: a temporary file to take over, text to write as UTF-8, or a download. */
 export interface OutgoingFile {
   /** The file name without its extension. Characters that file systems refuse are replaced. */
   baseName: string;
