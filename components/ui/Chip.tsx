@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  title: string;
+  count?: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One choice of a `ChipRow`. */
+export function Chip({ title, count, isSelected, onPress }: ChipProps): ReactElement {
+  return (
+    <Touchable
+      role="tab"
+      aria-label={count === undefined ? title : `${title}, ${count}`}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={styles.pill(isSelected)}>
+        <Text variant="detail" weight="semibold" color={isSelected ? 'onFill' : 'text'}>
+          {title}
+        </Text>
+        {count !== undefined && (
+          <Text
+            variant="detail"
+            weight="semibold"
+            color={isSelected ? 'onFill' : 'secondary'}
+            isNumeric
+          >
+            {count}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  target: { justifyContent: 'center' },
+  pill: (isSelected: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 38,
+    paddingHorizontal: 14,
+    borderRadius: theme.radius.pill,
+    borderWidth: 1,
+    borderColor: isSelected ? theme.colors.primaryFill : theme.colors.border,
+    backgroundColor: isSelected ? theme.colors.primaryFill : theme.colors.surface,
+  }),
+}));

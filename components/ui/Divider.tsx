@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+export function Divider(): ReactElement {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  divider: { height: 1, backgroundColor: theme.colors.border },
+}));

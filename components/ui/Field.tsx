@@ -1,0 +1,106 @@
+import { Children, isValidElement, type ReactElement, type ReactNode, use } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Icon, type IconName } from './Icon';
+import { InsideSheetContext } from './InsideSheetContext';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+interface FieldFrameProps extends FieldProps {
+  isFocused?: boolean;
+  children: ReactNode;
+}
+
+/** The label above an input, the input's box, and its error or hint below. */
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  isFocused = false,
+  children,
+}: FieldFrameProps): ReactElement {
+  const isInsideSheet = use(InsideSheetContext);
+  const borderColor = error ? 'danger' : isFocused ? 'primaryFill' : 'border';
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="label" color="secondary">
+        {label}
+      </Text>
+      <View style={styles.box(borderColor, isInsideSheet)}>{children}</View>
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <View role="alert" style={styles.errorRow}>
+      <Icon name="alert-circle" size={18} color="danger" />
+      <Text variant="label" weight="regular" color="danger" style={styles.fill}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+interface FieldValueProps {
+  text: string | undefined;
+  placeholder: string;
+  icon: IconName;
+}
+
+/** The content of a field whose value is picked rather than typed. */
+export function FieldValue({ text, placeholder, icon }: FieldValueProps): ReactElement {
+  return (
+    <View aria-hidden style={styles.valueRow}>
+      <Text color={text ? 'text' : 'secondary'} style={styles.fill}>
+        {text ?? placeholder}
+      </Text>
+      <Icon name={icon} size={18} />
+    </View>
+  );
+}
+
+/** Places fields side by side, and stacks them when the text size leaves no room. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.fieldRow}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((field) => (
+          <View key={field.key} style={styles.column}>
+            {field}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  field: { gap: 6 },
+  box: (borderColor: 'danger' | 'primaryFill' | 'border', isInsideSheet: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    borderRadius: theme.radius.input,
+    borderWidth: 1,
+    borderColor: theme.colors[borderColor],
+    backgroundColor: isInsideSheet ? theme.colors.background : theme.colors.surface,
+  }),
+  errorRow: { flexDirection: 'row', gap: 5 },
+  valueRow: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6, padding: 12 },
+  fill: { flex: 1 },
+  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.gap },
+  column: { flexGrow: 1, flexBasis: 130 * runtime.fontScale },
+}));

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+export function Header({ title, left, right }: HeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <View style={styles.side}>{left}</View>
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={[styles.side, styles.rightSide]}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
+  },
+  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 0, minHeight: 54 },
+  rightSide: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,41 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  hasFloatingButton?: boolean;
+}
+
+/** A virtualised list with the standard gutter and gap, centred on a tablet. */
+export function List<Item>({ hasFloatingButton, ...props }: ListProps<Item>): ReactElement {
+  const { gutter } = useUnistyles().theme.space;
+  return (
+    <View style={styles.column}>
+      <FlashList
+        ItemSeparatorComponent={ItemGap}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+        contentContainerStyle={{
+          paddingHorizontal: gutter,
+          paddingTop: gutter,
+          paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : gutter,
+          ...props.contentContainerStyle,
+        }}
+      />
+    </View>
+  );
+}
+
+function ItemGap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: theme.maxContentWidth },
+  gap: { height: theme.space.gap },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ColorName } from '@/constants/theme';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  accessibilityLabel: string;
+  color?: ColorName;
+}
+
+export function ProgressBar({
+  fraction,
+  accessibilityLabel,
+  color = 'primaryFill',
+}: ProgressBarProps): ReactElement {
+  const percent = Math.round(Math.min(1, fraction) * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill(color), { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  track: { height: 6, borderRadius: theme.radius.pill, backgroundColor: theme.colors.border },
+  fill: (color: ColorName) => ({
+    height: 6,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors[color],
+  }),
+}));
