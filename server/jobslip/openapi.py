@@ -1,0 +1,24 @@
+"""Builds the OpenAPI document, including the schemas that no HTTP route references."""
+
+from typing import Any
+
+from fastapi import FastAPI
+from pydantic.json_schema import models_json_schema
+
+from jobslip.sync import fields
+from jobslip.sync.schemas import StreamFrame, StreamSubscription
+
+
+def build_openapi_document(app: FastAPI) -> dict[str, Any]:
+    models = [
+        *(getattr(fields, n) for n in dir(fields) if n.endswith("Fields") and n not in ("EntityFields", "DeletableFields")),
+        StreamSubscription,
+        StreamFrame,
+    ]
+    _, extra_schemas = models_json_schema(
+        [(model, "validation") for model in models], ref_template="#/components/schemas/{model}"
+    )
+    document = app.openapi()
+    schemas = extra_schemas["$defs"] | document["components"]["schemas"]
+    document["components"]["schemas"] = dict(sorted(schemas.items()))
+    return document
