@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -11,8 +11,10 @@ interface HeaderProps {
   right?: ReactNode;
 }
 
+/** The title is centred while there is room, and shortens before it overlaps a control. */
 export function Header({ title, left, right }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [rightWidth, setRightWidth] = useState(0);
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.side}>{left}</View>
@@ -25,7 +27,14 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.rightSide]}>{right}</View>
+      <View style={[styles.side, styles.rightSide, { minWidth: rightWidth }]}>
+        <View
+          onLayout={(event) => setRightWidth(event.nativeEvent.layout.width)}
+          style={styles.controls}
+        >
+          {right}
+        </View>
+      </View>
     </View>
   );
 }
@@ -40,7 +49,8 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   },
-  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 0, minHeight: 54 },
+  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 0, minWidth: theme.touchTarget, minHeight: 54 },
   rightSide: { justifyContent: 'flex-end' },
+  controls: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
 }));
