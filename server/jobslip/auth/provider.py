@@ -1,0 +1,6 @@
+from enum import StrEnum
+
+
+class Provider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
