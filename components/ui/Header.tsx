@@ -16,13 +16,13 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [rightWidth, setRightWidth] = useState(0);
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View testID="navigation-bar" style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.side}>{left}</View>
       <Text
         role="heading"
         variant="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.2}
         style={styles.title}
       >
         {title}

@@ -1,6 +1,6 @@
 import type { TokenStore } from '@/services/auth/TokenStore';
 
-const TOKENS_KEY = 'jobslip.tokens';
+import { TOKENS_KEY } from './storageKeys';
 
 export function createFakeTokenStore(): TokenStore {
   return {

@@ -1,0 +1,53 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** A string matches the whole accessible name. */
+type Name = string | RegExp;
+
+export function getButton(page: Page, name: Name): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getTextField(page: Page, name: Name): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Finds text outside the screens and tabs that navigation keeps mounted but hidden. */
+export function getText(page: Page, text: Name): Locator {
+  return page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden=true] *)'));
+}
+
+export async function pressButton(page: Page, name: Name): Promise<void> {
+  await getButton(page, name).click();
+}
+
+export async function openTab(page: Page, name: Name): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function selectOption(page: Page, label: string, option: string): Promise<void> {
+  await page.getByRole('combobox', { name: label, exact: true }).selectOption({ label: option });
+}
+
+/** Sets a date field to `YYYY-MM-DD`, or a time field to `HH:mm`. */
+export async function pickValue(page: Page, label: string, value: string): Promise<void> {
+  await page.getByRole('button', { name: `${label}, ` }).click();
+  const input = page.getByLabel(/^Picked (date|time)$/);
+  await input.fill(value);
+  await pressButton(page, 'Done');
+  await expect(input).toHaveCount(0);
+}
+
+export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+  await page.context().setOffline(isOffline);
+}
+
+/** Waits on a main tab until the header shows that nothing is left to send or receive. */
+export async function waitUntilSynced(page: Page): Promise<void> {
+  await expect(getButton(page, 'Synced')).toBeVisible();
+}
+
+/** Opens a job from the board's visible column. */
+export async function openJob(page: Page, customerName = 'Alder Street Bakery'): Promise<void> {
+  await page.getByRole('button', { name: customerName }).first().click();
+  await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
+}
