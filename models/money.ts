@@ -29,20 +29,20 @@ function formatCurrency(
   amount: string,
   currency: string,
   maximumFractionDigits: number,
-  locale?: string,
+  locale: string,
 ): string {
   const minimumFractionDigits = getMinorUnitDigits(currency);
   const options = { currency, minimumFractionDigits, maximumFractionDigits };
   return formatNumber(Number(amount), { style: 'currency', ...options }, locale);
 }
 
-/** Formats an amount in the minor unit: "$42.50". `locale` defaults to the phone's. */
-export function formatMoney(amount: string, currency: string, locale?: string): string {
+/** Formats an amount in the minor unit: "$42.50". */
+export function formatMoney(amount: string, currency: string, locale: string): string {
   const roundedAmount = roundMoney(amount, currency);
   return formatCurrency(roundedAmount, currency, getMinorUnitDigits(currency), locale);
 }
 
 /** Formats a unit price or an hourly rate without rounding it: "$0.0425". */
-export function formatPrice(price: string, currency: string, locale?: string): string {
+export function formatPrice(price: string, currency: string, locale: string): string {
   return formatCurrency(price, currency, MAX_DECIMALS.price, locale);
 }

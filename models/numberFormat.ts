@@ -7,11 +7,11 @@ export const MAX_DECIMALS = { price: 4, quantity: 3, odometer: 1 } as const;
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
-/** Caches the formatter, whose construction is slow in Hermes. `locale` defaults to the phone's. */
+/** Caches the formatter, whose construction is slow in Hermes. */
 export function formatNumber(
   value: number,
-  options: Intl.NumberFormatOptions = {},
-  locale?: string,
+  options: Intl.NumberFormatOptions,
+  locale: string,
 ): string {
   const cacheKey = JSON.stringify([locale, options]);
   const numberFormat = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(locale, options);
@@ -20,7 +20,7 @@ export function formatNumber(
 }
 
 /** Formats decimal hours: "2.5 h". */
-export function formatHours(minutes: number, locale?: string): string {
+export function formatHours(minutes: number, locale: string): string {
   return `${formatNumber(minutes / 60, { maximumFractionDigits: 2 }, locale)} h`;
 }
 
@@ -47,23 +47,23 @@ export function formatElapsedTime(elapsedMs: number): string {
 }
 
 /** Formats a quantity and its unit, which may be empty: "2.5 m". */
-export function formatQuantity(quantity: string, unit?: string | null, locale?: string): string {
+export function formatQuantity(quantity: string, unit: string, locale: string): string {
   const options = { maximumFractionDigits: MAX_DECIMALS.quantity };
-  return `${formatNumber(Number(quantity), options, locale)} ${unit ?? ''}`.trim();
+  return `${formatNumber(Number(quantity), options, locale)} ${unit}`.trim();
 }
 
 /** Formats an odometer reading: "41,200.5". */
-export function formatOdometer(reading: string, locale?: string): string {
+export function formatOdometer(reading: string, locale: string): string {
   return formatNumber(Number(reading), { maximumFractionDigits: MAX_DECIMALS.odometer }, locale);
 }
 
 /** Formats a distance: "18.4 mi". */
-export function formatDistance(distance: string, unit: DistanceUnit, locale?: string): string {
+export function formatDistance(distance: string, unit: DistanceUnit, locale: string): string {
   return `${formatOdometer(distance, locale)} ${unit}`;
 }
 
 /** Formats each unit apart, "12 km + 18.4 mi", or zero in `emptyUnit` when there is no distance. */
-export function formatMileage(mileage: Mileage, emptyUnit: DistanceUnit, locale?: string): string {
+export function formatMileage(mileage: Mileage, emptyUnit: DistanceUnit, locale: string): string {
   const distances = (['km', 'mi'] as const).flatMap((unit) =>
     mileage[unit] === undefined ? [] : [formatDistance(mileage[unit], unit, locale)],
   );

@@ -36,7 +36,7 @@ function convertToAscii(text: string): string {
     });
 }
 
-function getDecimalSeparator(locale?: string): string {
+function getDecimalSeparator(locale: string): string {
   return formatNumber(1.5, {}, locale).includes(',') ? ',' : '.';
 }
 
@@ -49,12 +49,12 @@ function readDecimal(text: string): Big | null {
 }
 
 /** Returns the text for editing a stored `value`, which `parseDecimal` reads back unchanged. */
-export function formatDecimalInput(value: string | null, locale?: string): string {
+export function formatDecimalInput(value: string | null, locale: string): string {
   return value === null ? '' : new Big(value).toFixed().replace('.', getDecimalSeparator(locale));
 }
 
-/** Parses a typed number that is zero or more. `locale` defaults to the phone's. */
-export function parseDecimal(typedText: string, kind: DecimalKind, locale?: string): ParsedDecimal {
+/** Parses a typed number that is zero or more. */
+export function parseDecimal(typedText: string, kind: DecimalKind, locale: string): ParsedDecimal {
   const text = convertToAscii(typedText);
   if (text === '') return { status: 'empty', message: 'Enter a number.' };
   if (/^[-−]/.test(text)) return { status: 'negative', message: 'This can’t be below zero.' };
