@@ -3,10 +3,11 @@
 import json
 from pathlib import Path
 
-from jobslip.app import create_app
+from dev.app import DevSettings, create_app_with_fakes
 from jobslip.openapi import build_openapi_document
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 if __name__ == "__main__":
-    OPENAPI_PATH.write_text(json.dumps(build_openapi_document(create_app()), indent=2) + "\n")
+    document = build_openapi_document(create_app_with_fakes(DevSettings()))
+    OPENAPI_PATH.write_text(json.dumps(document, indent=2) + "\n")

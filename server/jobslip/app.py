@@ -1,21 +1,63 @@
+"""Assembles the API from its routers and from the services that an entry point passes in."""
+
+from asyncio import Semaphore
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
-from jobslip.auth.router import router as auth_router
+from jobslip import health
+from jobslip.database import close_connections, create_session_factory
+from jobslip.error_handlers import add_error_handlers
 from jobslip.errors import ErrorResponse
-from jobslip.invites.router import router as invites_router
-from jobslip.media.router import router as media_router
-from jobslip.sync.router import router as sync_router
-from jobslip.workspaces.router import router as workspaces_router
+from jobslip.media import router as media
+from jobslip.media.schemas import MAX_UPLOAD_REQUEST_BYTES
+from jobslip.middleware import AccessLogMiddleware, BodyLimitMiddleware
+from jobslip.settings import Settings
+from jobslip.sync import router as sync
+from jobslip.sync.schemas import MAX_PUSH_BYTES
+from jobslip.workspaces import router as workspaces
+
+ROUTERS = (
+    health.router,
+    workspaces.router,
+    sync.router,
+    media.router,
+)
+
+# Any other path has `DEFAULT_MAX_BODY_BYTES`.
+MAX_BODY_BYTES_BY_PATH = {
+    "/sync/push": MAX_PUSH_BYTES,
+    "/photos": MAX_UPLOAD_REQUEST_BYTES,
+}
 
 
-def create_app() -> FastAPI:
+@asynccontextmanager
+async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    app.state.session_semaphore = Semaphore(app.state.settings.database_pool_size)
+    yield
+    close_connections(app.state.session_factory)
+
+
+def create_app(*, settings: Settings) -> FastAPI:
     app = FastAPI(
         title="Jobslip",
         version="1.0.0",
+        lifespan=_run_lifespan,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        openapi_url=None,
+        telemetry={"auto_configure": False},
     )
-    for router in (auth_router, invites_router, workspaces_router, sync_router, media_router):
+    app.state.settings = settings
+    app.state.session_factory = create_session_factory(
+        settings.database_url, pool_size=settings.database_pool_size
+    )
+
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
+    app.add_middleware(AccessLogMiddleware)
+    for router in ROUTERS:
         app.include_router(router)
     return app

@@ -11,7 +11,11 @@ from jobslip.sync.schemas import StreamFrame, StreamSubscription
 
 def build_openapi_document(app: FastAPI) -> dict[str, Any]:
     models = [
-        *(getattr(fields, n) for n in dir(fields) if n.endswith("Fields") and n not in ("EntityFields", "DeletableFields")),
+        *(
+            getattr(fields, n)
+            for n in dir(fields)
+            if n.endswith("Fields") and n not in ("EntityFields", "DeletableFields")
+        ),
         StreamSubscription,
         StreamFrame,
     ]

@@ -1,5 +1,5 @@
-from uuid import UUID
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query
 
@@ -14,5 +14,7 @@ def push_changes(body: PushRequest) -> PushResponse:
 
 
 @router.get("/pull")
-def pull_changes(workspace_id: Annotated[UUID, Query(alias="workspaceId")], since: int = 0) -> PullResponse:
+def pull_changes(
+    workspace_id: Annotated[UUID, Query(alias="workspaceId")], since: int = 0
+) -> PullResponse:
     raise NotImplementedError

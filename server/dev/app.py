@@ -1,0 +1,35 @@
+"""The API with fakes in place of its outside services. The dev entry and the tests run it."""
+
+from pathlib import Path
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.databases import DEFAULT_DATABASE_URL
+from jobslip.app import create_app
+from jobslip.settings import Settings
+
+
+class DevSettings(Settings):
+    database_url: str = DEFAULT_DATABASE_URL
+    media_directory: Path = Path(__file__).parent.parent / ".media"
+    host: str = "127.0.0.1"
+    port: int = 8000
+
+
+def create_app_with_fakes(settings: Settings) -> FastAPI:
+    """Create the API with the production routes only."""
+    return create_app(settings=settings)
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    """Add the `/dev` routes, and CORS for the browser preview."""
+    app = create_app_with_fakes(settings)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition"],
+    )
+    return app
