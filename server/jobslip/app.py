@@ -8,19 +8,26 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from jobslip import health
+from jobslip.auth import router as auth_routes
+from jobslip.auth.context import AuthServices
 from jobslip.database import close_connections, create_session_factory
 from jobslip.error_handlers import add_error_handlers
 from jobslip.errors import ErrorResponse
+from jobslip.invites import router as invites
+from jobslip.mail.mailer import Mailer
 from jobslip.media import router as media
 from jobslip.media.schemas import MAX_UPLOAD_REQUEST_BYTES
 from jobslip.middleware import AccessLogMiddleware, BodyLimitMiddleware
 from jobslip.settings import Settings
 from jobslip.sync import router as sync
+from jobslip.sync.hub import StreamHub
 from jobslip.sync.schemas import MAX_PUSH_BYTES
 from jobslip.workspaces import router as workspaces
 
 ROUTERS = (
     health.router,
+    auth_routes.router,
+    invites.router,
     workspaces.router,
     sync.router,
     media.router,
@@ -36,11 +43,13 @@ MAX_BODY_BYTES_BY_PATH = {
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_semaphore = Semaphore(app.state.settings.database_pool_size)
-    yield
+    app.state.stream_hub = StreamHub(app.state)
+    async with app.state.stream_hub.run():
+        yield
     close_connections(app.state.session_factory)
 
 
-def create_app(*, settings: Settings) -> FastAPI:
+def create_app(*, settings: Settings, auth: AuthServices, mailer: Mailer) -> FastAPI:
     app = FastAPI(
         title="Jobslip",
         version="1.0.0",
@@ -51,6 +60,8 @@ def create_app(*, settings: Settings) -> FastAPI:
         telemetry={"auto_configure": False},
     )
     app.state.settings = settings
+    app.state.auth = auth
+    app.state.mailer = mailer
     app.state.session_factory = create_session_factory(
         settings.database_url, pool_size=settings.database_pool_size
     )

@@ -48,7 +48,8 @@ class AppleApi:
                 response.raise_for_status()
         except httpx2.HTTPError as error:
             raise ApiError(
-                ErrorCode.IDENTITY_PROVIDER_UNAVAILABLE, "Apple's revocation endpoint is unavailable"
+                ErrorCode.IDENTITY_PROVIDER_UNAVAILABLE,
+                "Apple's revocation endpoint is unavailable",
             ) from error
         if not response.is_success:
             logger.error("apple_revocation_refused", status_code=response.status_code)

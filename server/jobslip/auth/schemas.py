@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import BaseModel, StringConstraints
 
 from jobslip.auth.provider import Provider
 from jobslip.enums import Role
@@ -38,6 +38,25 @@ class AppleAuthorizationResponse(ApiModel):
     return_url: str
 
 
+class AppleCallbackForm(BaseModel):
+    """The form that Apple posts at the end of the web flow."""
+
+    state: Credential | None = None
+    id_token: Credential | None = None
+    code: Credential | None = None
+    user: str | None = None
+    error: str | None = None
+
+
+class AppleUserName(ApiModel):
+    first_name: str = ""
+    last_name: str = ""
+
+
+class AppleUser(ApiModel):
+    name: AppleUserName
+
+
 class AppleCodeRequest(ApiModel):
     code: Credential
     code_verifier: CodeVerifier
@@ -54,7 +73,7 @@ class TokenPair(ApiModel):
 
 class AccountUser(ApiModel):
     id: UUID
-    name: str | None
+    name: str
     email: str | None
     provider: Provider
 

@@ -2,16 +2,14 @@ from typing import Annotated, Self
 
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import Field, SecretStr, field_validator, model_validator
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from pydantic_settings import NoDecode
+
+from jobslip.settings import EnvironmentSettings
 
 MIN_TOKEN_SECRET_LENGTH = 32
 
 
-class AuthSettings(BaseSettings):
-    """Sign-in settings. Each is read from the environment variable of the same name."""
-
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
+class AuthSettings(EnvironmentSettings):
     token_secret: SecretStr = Field(min_length=MIN_TOKEN_SECRET_LENGTH)
     google_client_ids: Annotated[list[str], NoDecode] = Field(min_length=1)
     apple_bundle_id: str

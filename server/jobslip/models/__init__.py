@@ -1,7 +1,13 @@
 """Every table. Importing this package registers all of them on `Base.metadata`."""
 
 from jobslip.models.applied_change import AppliedChange as AppliedChange
+from jobslip.models.auth import AppleNonce as AppleNonce
+from jobslip.models.auth import RefreshToken as RefreshToken
+from jobslip.models.auth import SignInCode as SignInCode
 from jobslip.models.base import Base as Base
+from jobslip.models.invite import Invite as Invite
+from jobslip.models.invite import OutboxMail as OutboxMail
+from jobslip.models.invite import RateCounter as RateCounter
 from jobslip.models.job import Customer as Customer
 from jobslip.models.job import Job as Job
 from jobslip.models.job import MaterialLine as MaterialLine

@@ -1,0 +1,39 @@
+import pytest
+
+from dev.identity_provider import IdentityTokenRequest
+
+
+@pytest.fixture
+def identity_provider(app):
+    return app.state.auth.key_source
+
+
+@pytest.fixture
+def build_claims(client, identity_provider):
+    """Build the claims of a valid ID token. Apple's carry a nonce that the server issued."""
+
+    def build(provider, email="sam@newshop.example", **options):
+        if provider == "apple" and "nonce" not in options:
+            options["nonce"] = client.post("/auth/apple/nonces").json()["nonce"]
+        request = IdentityTokenRequest(provider=provider, email=email, name="Sam Carter", **options)
+        return identity_provider.build_claims(request)
+
+    return build
+
+
+@pytest.fixture
+def sign_in(client, identity_provider):
+    def send(provider, claims, **body):
+        id_token = identity_provider.sign_claims(claims)
+        return client.post(f"/auth/{provider}", json={"idToken": id_token, **body})
+
+    return send
+
+
+@pytest.fixture
+def fetch_user(client):
+    def fetch(sign_in_response):
+        headers = {"Authorization": f"Bearer {sign_in_response.json()['accessToken']}"}
+        return client.get("/me", headers=headers).json()["user"]
+
+    return fetch
