@@ -1,0 +1,108 @@
+import type { StoredEntry } from './ScopedStorage';
+
+/** A new item goes to the last shard while that stays under this many characters. */
+const FILL_LENGTH = 16_000;
+/** An item moves when its growth would take its shard over this many characters. */
+const MAX_LENGTH = 64_000;
+
+interface Shard<Item> {
+  index: number;
+  items: Map<string, Item>;
+  /** Serialized length. Measured when the shard is first written to. */
+  length?: number;
+}
+
+function measureLength(value: unknown): number {
+  return JSON.stringify(value).length;
+}
+
+function getShardLength<Item>(shard: Shard<Item>): number {
+  shard.length ??= measureLength([...shard.items.values()]);
+  return shard.length;
+}
+
+/**
+ * Items by id, stored as arrays of bounded size under `${keyPrefix}/${index}`.
+ * An item only ever moves to a higher index, so the highest index holds its current value.
+ */
+export class ShardedTable<Item> {
+  private readonly shards: Shard<Item>[] = [];
+  private readonly shardById = new Map<string, Shard<Item>>();
+  private readonly dirtyShards = new Set<Shard<Item>>();
+
+  constructor(
+    readonly keyPrefix: string,
+    private readonly getId: (item: Item) => string,
+    storedShards: Item[][] = [],
+  ) {
+    for (const items of storedShards) {
+      const shard = this.addShard();
+      for (const item of items) {
+        const id = getId(item);
+        this.shardById.get(id)?.items.delete(id);
+        this.shardById.set(id, shard);
+        shard.items.set(id, item);
+      }
+    }
+  }
+
+  get shardCount(): number {
+    return this.shards.length;
+  }
+
+  getItem(id: string): Item | undefined {
+    return this.shardById.get(id)?.items.get(id);
+  }
+
+  listItems(): Item[] {
+    return this.shards.flatMap((shard) => [...shard.items.values()]);
+  }
+
+  toMap(): Map<string, Item> {
+    const map = new Map<string, Item>();
+    for (const shard of this.shards) shard.items.forEach((item, id) => map.set(id, item));
+    return map;
+  }
+
+  setItem(item: Item): void {
+    const id = this.getId(item);
+    const length = measureLength(item);
+    let shard = this.shardById.get(id);
+    if (shard) {
+      shard.length = getShardLength(shard) - measureLength(shard.items.get(id));
+      if (shard.items.size > 1 && shard.length + length > MAX_LENGTH) {
+        shard.items.delete(id);
+        this.dirtyShards.add(shard);
+        shard = undefined;
+      }
+    }
+    shard ??= this.findShardWithSpace(length);
+    shard.length = getShardLength(shard) + length;
+    shard.items.set(id, item);
+    this.shardById.set(id, shard);
+    this.dirtyShards.add(shard);
+  }
+
+  /** Returns the unwritten shards, a moved item's destination before its source. */
+  listDirtyEntries(): StoredEntry[] {
+    return [...this.dirtyShards]
+      .sort((first, second) => second.index - first.index)
+      .map((shard) => [`${this.keyPrefix}/${shard.index}`, [...shard.items.values()]]);
+  }
+
+  markWritten(): void {
+    this.dirtyShards.clear();
+  }
+
+  private findShardWithSpace(length: number): Shard<Item> {
+    const lastShard = this.shards[this.shards.length - 1];
+    const hasSpace = lastShard && getShardLength(lastShard) + length <= FILL_LENGTH;
+    return hasSpace ? lastShard : this.addShard();
+  }
+
+  private addShard(): Shard<Item> {
+    const shard = { index: this.shards.length, items: new Map<string, Item>() };
+    this.shards.push(shard);
+    return shard;
+  }
+}
