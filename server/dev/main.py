@@ -9,6 +9,7 @@ from sqlalchemy import make_url
 
 from dev.app import DevSettings, create_dev_app
 from dev.databases import create_database
+from dev.demo.seed import seed_demo_data
 from jobslip.migrations import migrate_database
 
 
@@ -23,6 +24,8 @@ def run_server(demo_data: bool = True) -> None:
             f"Start it or set DATABASE_URL ({str(error).splitlines()[0]})."
         )
     migrate_database(settings.database_url)
+    if demo_data:
+        seed_demo_data(settings)
     app = create_dev_app(settings)
     uvicorn.run(app, host=settings.host, port=settings.port, access_log=False)
 

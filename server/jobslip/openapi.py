@@ -5,17 +5,13 @@ from typing import Any
 from fastapi import FastAPI
 from pydantic.json_schema import models_json_schema
 
-from jobslip.sync import fields
+from jobslip.sync.entities import ENTITIES
 from jobslip.sync.schemas import StreamFrame, StreamSubscription
 
 
 def build_openapi_document(app: FastAPI) -> dict[str, Any]:
     models = [
-        *(
-            getattr(fields, n)
-            for n in dir(fields)
-            if n.endswith("Fields") and n not in ("EntityFields", "DeletableFields")
-        ),
+        *(entity.fields_schema for entity in ENTITIES.values()),
         StreamSubscription,
         StreamFrame,
     ]

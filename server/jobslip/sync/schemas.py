@@ -3,7 +3,8 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
+from pydantic.json_schema import SkipJsonSchema
 
 from jobslip.enums import EntityName
 from jobslip.errors import ErrorCode
@@ -23,10 +24,23 @@ class Change(ApiModel):
     updated_at: int = Field(ge=0, le=MAX_SAFE_INTEGER, description="Unix milliseconds.")
 
 
+class MalformedChange(ApiModel):
+    """A change that fails validation. Its `changeId` is enough to reject it alone."""
+
+    model_config = ConfigDict(extra="allow")
+
+    change_id: UUID
+
+
+PushedChange = Annotated[
+    Change | SkipJsonSchema[MalformedChange], Field(union_mode="left_to_right")
+]
+
+
 class PushRequest(ApiModel):
     workspace_id: UUID
     restore_generation: int | None = None
-    changes: Annotated[list[Change], Field(max_length=MAX_PUSH_CHANGE_COUNT)]
+    changes: Annotated[list[PushedChange], Field(max_length=MAX_PUSH_CHANGE_COUNT)]
 
 
 class ChangeResult(ApiModel):
@@ -47,19 +61,19 @@ class PushResponse(ApiModel):
 class PulledChanges(ApiModel):
     """Changed rows by entity. An entity without changed rows is omitted."""
 
-    workspace: list[records.WorkspaceRecord] = []
-    member: list[records.MemberRecord] = []
-    label: list[records.LabelRecord] = []
-    status: list[records.StatusRecord] = []
-    customer: list[records.CustomerRecord] = []
-    job: list[records.JobRecord] = []
-    task: list[records.TaskRecord] = []
-    material_line: list[records.MaterialLineRecord] = []
-    time_entry: list[records.TimeEntryRecord] = []
-    vehicle: list[records.VehicleRecord] = []
-    trip: list[records.TripRecord] = []
-    photo: list[records.PhotoRecord] = []
-    note: list[records.NoteRecord] = []
+    workspace: list[records.WorkspaceRecord] = Field(default_factory=list)
+    member: list[records.MemberRecord] = Field(default_factory=list)
+    label: list[records.LabelRecord] = Field(default_factory=list)
+    status: list[records.StatusRecord] = Field(default_factory=list)
+    customer: list[records.CustomerRecord] = Field(default_factory=list)
+    job: list[records.JobRecord] = Field(default_factory=list)
+    task: list[records.TaskRecord] = Field(default_factory=list)
+    material_line: list[records.MaterialLineRecord] = Field(default_factory=list)
+    time_entry: list[records.TimeEntryRecord] = Field(default_factory=list)
+    vehicle: list[records.VehicleRecord] = Field(default_factory=list)
+    trip: list[records.TripRecord] = Field(default_factory=list)
+    photo: list[records.PhotoRecord] = Field(default_factory=list)
+    note: list[records.NoteRecord] = Field(default_factory=list)
 
 
 class PullResponse(ApiModel):
