@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type PressableProps, type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Touchable } from './Touchable';
 
-interface CardProps {
+interface CardProps extends Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   children: ReactNode;
   onPress?: () => void;
   onLongPress?: () => void;
