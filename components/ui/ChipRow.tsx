@@ -39,7 +39,9 @@ export function ChipRow<Value extends string>({
           {options.map((option) => (
             <View
               key={option.value}
-              onLayout={(event) => chipOffsets.current.set(option.value, event.nativeEvent.layout.x)}
+              onLayout={(event) =>
+                chipOffsets.current.set(option.value, event.nativeEvent.layout.x)
+              }
             >
               <Chip
                 title={option.title}

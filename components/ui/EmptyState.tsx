@@ -18,7 +18,13 @@ interface EmptyStateProps {
 }
 
 /** An empty, failed or refused state that says what to do next. */
-export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={76} isRound />

@@ -13,7 +13,9 @@ export function FakeDatePicker({ mode, value, isDark, onChange }: DatePickerProp
       onChange={({ target }) => {
         if (!target.value) return;
         onChange(
-          mode === 'date' ? toInstant(target.value) : toInstant(toCalendarDate(value), target.value),
+          mode === 'date'
+            ? toInstant(target.value)
+            : toInstant(toCalendarDate(value), target.value),
         );
       }}
       style={{

@@ -7,7 +7,10 @@ export const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
 const ANIMATION_MS = 450;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
-const OTHER_VIEWPORTS = { narrow: { width: 320, height: 568 }, tablet: { width: 1024, height: 768 } };
+const OTHER_VIEWPORTS = {
+  narrow: { width: 320, height: 568 },
+  tablet: { width: 1024, height: 768 },
+};
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.waitForTimeout(ANIMATION_MS);

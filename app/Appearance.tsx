@@ -1,0 +1,22 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { UnistylesRuntime, useUnistyles } from 'react-native-unistyles';
+
+import { useDeviceSettings } from '@/hooks/useDeviceSettings';
+
+/** Applies the appearance setting to the theme, the root view and the status bar. */
+export function Appearance(): ReactElement {
+  const { appearance } = useDeviceSettings().settings;
+  const { theme } = useUnistyles();
+
+  useLayoutEffect(() => {
+    UnistylesRuntime.setAdaptiveThemes(appearance === 'system');
+    if (appearance !== 'system') UnistylesRuntime.setTheme(appearance);
+  }, [appearance]);
+
+  useLayoutEffect(() => {
+    UnistylesRuntime.setRootViewBackgroundColor(theme.colors.background);
+  }, [theme]);
+
+  return <StatusBar style={theme.isDark ? 'light' : 'dark'} />;
+}

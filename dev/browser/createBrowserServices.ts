@@ -1,0 +1,33 @@
+import { TextInput } from 'react-native';
+
+import { createNativeHaptics } from '@/services/haptics/createNativeHaptics';
+import type { DeviceServices } from '@/services/Services';
+import { createDevicePorts } from '@/services/sync/createDevicePorts';
+
+import { createFakeImageSource } from './createFakeImageSource';
+import { createFakePrinter } from './createFakePrinter';
+import { createFakeSharing } from './createFakeSharing';
+import { createFakeStorage } from './createFakeStorage';
+import { createFakeTokenStore } from './createFakeTokenStore';
+import { FakeDatePicker } from './FakeDatePicker';
+import { openFakeFileStore } from './openFakeFileStore';
+import { API_URL_KEY } from './storageKeys';
+
+// The bottom sheet's input calls this on blur, and react-native-web has only its older name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+export function createBrowserServices(apiUrl: string): DeviceServices {
+  return {
+    ...createDevicePorts(),
+    apiUrl: localStorage.getItem(API_URL_KEY) ?? apiUrl,
+    reportError: console.error,
+    storage: createFakeStorage(),
+    tokenStore: createFakeTokenStore(),
+    openFileStore: openFakeFileStore,
+    DatePicker: FakeDatePicker,
+    haptics: createNativeHaptics(),
+    imageSource: createFakeImageSource(),
+    printer: createFakePrinter(),
+    sharing: createFakeSharing(),
+  };
+}

@@ -1,0 +1,17 @@
+import '@/constants/unistyles';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { createNativeServices } from '@/services/createNativeServices';
+import type { Services } from '@/services/Services';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+
+const services: Services = {
+  ...createNativeServices(apiUrl),
+};
+
+registerRootComponent(() => createElement(App, { services }));
