@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.databases import DEFAULT_DATABASE_URL
 from dev.identity_provider import FakeIdentityProvider, create_identity_router
 from dev.mailer import FakeMailer, create_mail_router
+from dev.purchase_verifier import create_fake_billing_services
 from jobslip.app import create_app
 from jobslip.settings import Settings
 
@@ -15,13 +16,16 @@ from jobslip.settings import Settings
 class DevSettings(Settings):
     database_url: str = DEFAULT_DATABASE_URL
     media_directory: Path = Path(__file__).parent.parent / ".media"
-    host: str = "127.0.0.1"
-    port: int = 8000
 
 
 def create_app_with_fakes(settings: Settings) -> FastAPI:
     """Create the API with the production routes only."""
-    return create_app(settings=settings, auth=FakeIdentityProvider().auth, mailer=FakeMailer())
+    return create_app(
+        settings=settings,
+        auth=FakeIdentityProvider().auth,
+        mailer=FakeMailer(),
+        billing=create_fake_billing_services(),
+    )
 
 
 def create_dev_app(settings: Settings) -> FastAPI:

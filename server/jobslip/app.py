@@ -10,6 +10,8 @@ from pydantic.alias_generators import to_camel
 from jobslip import health
 from jobslip.auth import router as auth_routes
 from jobslip.auth.context import AuthServices
+from jobslip.billing import router as billing_routes
+from jobslip.billing.context import BillingServices
 from jobslip.database import close_connections, create_session_factory
 from jobslip.error_handlers import add_error_handlers
 from jobslip.errors import ErrorResponse
@@ -31,6 +33,7 @@ ROUTERS = (
     workspaces.router,
     sync.router,
     media.router,
+    billing_routes.router,
 )
 
 # Any other path has `DEFAULT_MAX_BODY_BYTES`.
@@ -49,7 +52,9 @@ async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     close_connections(app.state.session_factory)
 
 
-def create_app(*, settings: Settings, auth: AuthServices, mailer: Mailer) -> FastAPI:
+def create_app(
+    *, settings: Settings, auth: AuthServices, mailer: Mailer, billing: BillingServices
+) -> FastAPI:
     app = FastAPI(
         title="Jobslip",
         version="1.0.0",
@@ -62,6 +67,7 @@ def create_app(*, settings: Settings, auth: AuthServices, mailer: Mailer) -> Fas
     app.state.settings = settings
     app.state.auth = auth
     app.state.mailer = mailer
+    app.state.billing = billing
     app.state.session_factory = create_session_factory(
         settings.database_url, pool_size=settings.database_pool_size
     )

@@ -11,13 +11,13 @@ from sqlalchemy.orm import Session
 
 from dev.identity_provider import derive_subject
 from jobslip.auth.dependencies import Membership, get_current_member
+from jobslip.billing.plans import set_operator_plan
 from jobslip.enums import EntityName, InviteState, Plan
 from jobslip.media.service import store_upload
 from jobslip.media.storage import MediaStorage
 from jobslip.models import Member, Status, User
 from jobslip.sync.push import apply_changes
 from jobslip.sync.schemas import Change, PushRequest
-from jobslip.workspaces.limits import PRO_SEAT_LIMIT
 from jobslip.workspaces.lock import lock_workspace
 from jobslip.workspaces.schemas import CreateWorkspaceRequest
 from jobslip.workspaces.service import create_workspace
@@ -74,11 +74,7 @@ class DemoWorkspace:
         self._customer_ids: dict[str, str] = {}
 
     def upgrade_to_pro(self) -> None:
-        lock = lock_workspace(self._session, self.id)
-        lock.workspace.plan = Plan.PRO
-        lock.workspace.seat_limit = PRO_SEAT_LIMIT
-        lock.mark_changed(lock.workspace)
-        lock.commit()
+        set_operator_plan(self._session, workspace_id=self.id, plan=Plan.PRO)
 
     def add_member(self, name: str, email: str) -> Membership:
         user = create_demo_user(self._session, name, email)

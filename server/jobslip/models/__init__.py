@@ -17,6 +17,7 @@ from jobslip.models.job import Task as Task
 from jobslip.models.job import TimeEntry as TimeEntry
 from jobslip.models.job import Trip as Trip
 from jobslip.models.media import MediaFile as MediaFile
+from jobslip.models.purchase import Purchase as Purchase
 from jobslip.models.user import User as User
 from jobslip.models.workspace import Label as Label
 from jobslip.models.workspace import Member as Member
