@@ -3,6 +3,7 @@ import { type Browser, expect, test } from '@playwright/test';
 import { createLabels } from '@/models/labels';
 import { buildTicketHtml } from '@/models/ticket/buildTicketHtml';
 import { getPageLayout } from '@/models/ticket/pageLayout';
+import { IOS_CONDITION } from '@/models/ticket/ticketStyles';
 import { buildMaterialLines, buildTicketContent, LONG_TICKET } from '@/test/buildTicketContent';
 
 import { readPdf, renderPdf } from './support/pdf';
@@ -81,34 +82,40 @@ test('a word wider than the page wraps without losing characters', async ({ brow
   expect(text.replaceAll('\n', '')).toMatch(/Q{500}.*Z{200}/);
 });
 
-test.describe('a long ticket', () => {
-  let pdf: Awaited<ReturnType<typeof readPdf>>;
-  test.beforeAll(async ({ browser }) => {
-    pdf = await printTicket(browser, LONG_TICKET);
-  });
+// Chromium applies the iOS styles when their condition is replaced with one that holds.
+const STYLE_CONDITIONS = { Android: IOS_CONDITION, iOS: '(display: block)' };
 
-  test('prints every line once', () => {
-    expect(pdf.text.match(/Reading \d+:/g)).toHaveLength(70);
-    expect(pdf.text.match(/Fitting \d+ 1 pc \$1\.25 \$1\.25/g)).toHaveLength(80);
-  });
-
-  test('repeats the table header on each page of materials', () => {
-    const materialPages = pdf.pageTexts.filter((text) => text.includes('Fitting'));
-    expect(materialPages.length).toBeGreaterThan(1);
-    for (const text of materialPages) expect(text).toContain('Quantity Unit price Amount');
-  });
-
-  test('prints one total of 100.00', () => {
-    expect(pdf.text.match(/Total \$.*/g)).toEqual(['Total $100.00']);
-  });
-
-  test('has no overlapping text', () => {
-    const overlappingTexts = pdf.pageItems.flatMap((items) => {
-      const words = items.filter((item) => item.str.trim() !== '');
-      return words.filter((word) =>
-        words.some((other) => other !== word && isOverlapping(word, other)),
-      );
+for (const [platform, condition] of Object.entries(STYLE_CONDITIONS)) {
+  test.describe(`a long ticket with the ${platform} styles`, () => {
+    let pdf: Awaited<ReturnType<typeof readPdf>>;
+    test.beforeAll(async ({ browser }) => {
+      const html = buildTicketHtml(buildTicketContent(LONG_TICKET));
+      pdf = await readPdf(await renderPdf(browser, html.replace(IOS_CONDITION, condition)));
     });
-    expect(overlappingTexts).toEqual([]);
+
+    test('prints every line once', () => {
+      expect(pdf.text.match(/Reading \d+:/g)).toHaveLength(70);
+      expect(pdf.text.match(/Fitting \d+ 1 pc \$1\.25 \$1\.25/g)).toHaveLength(80);
+    });
+
+    test('repeats the table header on each page of materials', () => {
+      const materialPages = pdf.pageTexts.filter((text) => text.includes('Fitting'));
+      expect(materialPages.length).toBeGreaterThan(1);
+      for (const text of materialPages) expect(text).toContain('Quantity Unit price Amount');
+    });
+
+    test('prints one total of 100.00', () => {
+      expect(pdf.text.match(/Total \$.*/g)).toEqual(['Total $100.00']);
+    });
+
+    test('has no overlapping text', () => {
+      const overlappingTexts = pdf.pageItems.flatMap((items) => {
+        const words = items.filter((item) => item.str.trim() !== '');
+        return words.filter((word) =>
+          words.some((other) => other !== word && isOverlapping(word, other)),
+        );
+      });
+      expect(overlappingTexts).toEqual([]);
+    });
   });
-});
+}

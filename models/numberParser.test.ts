@@ -1,5 +1,5 @@
-import Big from 'big.js';
-import fc from 'fast-check';
+import { Big } from 'big.js';
+import * as fc from 'fast-check';
 
 import { formatDecimalInput, parseDecimal } from './numberParser';
 import { calculateLineTotal } from './totals';

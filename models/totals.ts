@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { roundMoney, sumDecimals } from './money';
 import type { DistanceUnit, Mileage } from './numberFormat';

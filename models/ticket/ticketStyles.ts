@@ -3,6 +3,9 @@ import { themes } from '@/constants/theme';
 import { markup, type Markup } from './markup';
 import { PREVIEW_GUTTER, type PageLayout } from './pageLayout';
 
+/** An `@supports` condition that holds in iOS WebKit only. */
+export const IOS_CONDITION = '(-webkit-touch-callout: none)';
+
 /** The ticket is dark on white in either theme. System fonts cover every script offline. */
 export function renderStyles(layout: PageLayout, jobNumber: string): Markup {
   const { text, secondary, primary, border, control, paper, background } = themes.light.colors;
@@ -62,6 +65,13 @@ export function renderStyles(layout: PageLayout, jobNumber: string): Markup {
     .number { text-align: right; font-variant-numeric: tabular-nums; }
     .total { break-before: avoid; font-weight: 700; }
     .total td { border-top: 1pt solid ${text}; border-bottom: 0; }
+    .group-header { display: none; }
+    @supports ${IOS_CONDITION} {
+      table { display: block; }
+      thead { display: none; }
+      tbody { display: table; width: 100%; table-layout: fixed; page-break-inside: avoid; }
+      .group-header { display: table-row; }
+    }
 
     .signature { break-inside: avoid; break-before: avoid; margin-top: 16pt; }
     .signature .columns { align-items: flex-end; }

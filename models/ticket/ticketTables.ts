@@ -16,6 +16,12 @@ import type { TicketContent } from './TicketContent';
 
 type Cell = Markup | string | null;
 
+/**
+ * iOS prints with WebKit, which neither repeats a `thead` nor keeps a row on one page. There the
+ * styles show each group of rows as an unbreakable table with its own header.
+ */
+const ROWS_PER_GROUP = 10;
+
 interface Column {
   title: string;
   isNumeric?: boolean;
@@ -33,15 +39,19 @@ function renderTable(columns: Column[], rows: Cell[][], total: string): Markup |
   });
   const renderCell = (cell: Cell, index: number) =>
     markup`<td class="${classNames[index]}">${cell}</td>`;
-  return markup`<table>
-    <thead><tr>${headers}</tr></thead>
-    <tbody>
-      ${rows.map((cells) => markup`<tr>${cells.map(renderCell)}</tr>`)}
-      <tr class="total">
-        <td>Total</td><td class="number" colspan="${columns.length - 1}">${total}</td>
-      </tr>
-    </tbody>
-  </table>`;
+  const totalRow = markup`<tr class="total">
+    <td>Total</td><td class="number" colspan="${columns.length - 1}">${total}</td>
+  </tr>`;
+  const groupCount = Math.ceil(rows.length / ROWS_PER_GROUP);
+  const groups = Array.from({ length: groupCount }, (_, index) => {
+    const groupRows = rows.slice(index * ROWS_PER_GROUP, (index + 1) * ROWS_PER_GROUP);
+    return markup`<tbody>
+      <tr class="group-header">${headers}</tr>
+      ${groupRows.map((cells) => markup`<tr>${cells.map(renderCell)}</tr>`)}
+      ${index === groupCount - 1 && totalRow}
+    </tbody>`;
+  });
+  return markup`<table><thead><tr>${headers}</tr></thead>${groups}</table>`;
 }
 
 function renderName(records: readonly { id: string; name: string }[], id: string): Cell {

@@ -1,0 +1,100 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { JobRecordsGate } from '@/app/jobs/JobRecordsGate';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useLabels } from '@/hooks/useLabels';
+import { useLocale } from '@/hooks/useLocale';
+import { useRecord } from '@/hooks/useRecord';
+import { useServices } from '@/hooks/useServices';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { formatInstant } from '@/models/dateFormat';
+import type { Job } from '@/models/records';
+
+import { TicketActions } from './TicketActions';
+import { useTicket } from './useTicket';
+
+const TITLE = 'PDF preview';
+
+export function PdfPreviewScreen({ route }: ScreenProps<'PdfPreview'>): ReactElement {
+  const labels = useLabels();
+  const job = useRecord('job', route.params.jobId);
+  if (job) return <TicketPreview job={job} />;
+  return (
+    <Screen title={TITLE}>
+      <EmptyState icon="document-outline" title={`This ${labels.job.lower} no longer exists`} />
+    </Screen>
+  );
+}
+
+function TicketPreview({ job }: { job: Job }): ReactElement {
+  const labels = useLabels();
+  const locale = useLocale();
+  const insets = useSafeAreaInsets();
+  const { PagePreview } = useServices().printer;
+  const { signatureEnabled } = useWorkspace();
+  const [includesSignature, setIncludesSignature] = useState(true);
+  const { document, baseName, warnings } = useTicket(job, includesSignature);
+
+  const bottomBar = document && (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View style={styles.column}>
+        {signatureEnabled && (
+          <View style={styles.option}>
+            <SwitchRow
+              title={`Include ${labels.signature.lower}`}
+              description={
+                job.signedAt
+                  ? `Signed ${formatInstant(job.signedAt, 'dateAndTime', locale)}`
+                  : 'Prints a line to sign on'
+              }
+              value={includesSignature}
+              onChange={setIncludesSignature}
+            />
+          </View>
+        )}
+        <TicketActions document={document} baseName={baseName} />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen title={TITLE} bottomBar={bottomBar}>
+      <JobRecordsGate jobId={job.id}>
+        {warnings.length > 0 && (
+          <View style={[styles.column, styles.warnings]}>
+            <Notice tone="warning" message={warnings.join(' ')} />
+          </View>
+        )}
+        {document ? (
+          <PagePreview document={document} accessibilityLabel="Printed ticket" />
+        ) : (
+          <LoadingState />
+        )}
+      </JobRecordsGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: {
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
+  },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: theme.maxContentWidth,
+    padding: theme.space.gutter,
+  },
+  option: { marginTop: -theme.space.gutter, paddingHorizontal: 4 },
+  warnings: { paddingBottom: 0 },
+}));
