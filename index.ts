@@ -4,7 +4,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
+import { createHostedBilling } from '@/services/billing/createHostedBilling';
 import { createNativeServices } from '@/services/createNativeServices';
+import { createNativeIdentityProviders } from '@/services/identity/createNativeIdentityProviders';
 import type { Services } from '@/services/Services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -12,6 +14,8 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle w
 
 const services: Services = {
   ...createNativeServices(apiUrl),
+  createBilling: createHostedBilling,
+  identityProviders: createNativeIdentityProviders(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -9,6 +9,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSession } from '@/hooks/useSession';
 
+import { RunningTimerBar } from './RunningTimerBar';
 import { SyncBar } from './SyncBar';
 import { SyncIndicator } from './SyncIndicator';
 
@@ -55,7 +56,7 @@ export function Screen({
       <View style={styles.body}>{children}</View>
       {!isMainTab && !hasOwnTabs && (
         <>
-          {/* TIMER */}
+          {hasWorkspace && <RunningTimerBar />}
           {bottomBar ?? <View style={{ height: insets.bottom }} />}
         </>
       )}

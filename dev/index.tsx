@@ -7,6 +7,9 @@ import { Platform } from 'react-native';
 import { App } from '@/app/App';
 import type { DeviceServices, Services } from '@/services/Services';
 
+import { createFakeBilling } from './createFakeBilling';
+import { createFakeIdentityProviders } from './identity/createFakeIdentityProviders';
+
 /** A phone reaches the API on the computer that serves its bundle. */
 function getApiUrl(): string {
   const hostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
@@ -21,9 +24,10 @@ const createDeviceServices: (apiUrl: string) => DeviceServices =
     : require('@/services/createNativeServices').createNativeServices;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-const deviceServices = createDeviceServices(getApiUrl());
 const services: Services = {
-  ...deviceServices,
+  ...createDeviceServices(getApiUrl()),
+  createBilling: createFakeBilling,
+  identityProviders: createFakeIdentityProviders(),
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,8 +1,11 @@
 import type { SessionPorts } from './auth/SessionPorts';
+import type { CreateBilling } from './billing/Billing';
 import type { DatePicker } from './date-picker/DatePicker';
 import type { Haptics } from './haptics/Haptics';
+import type { IdentityProviders } from './identity/IdentityProviders';
 import type { ImageSource } from './media/ImageSource';
 import type { Printer } from './printing/Printer';
+import type { Reminders } from './reminders/Reminders';
 import type { Sharing } from './sharing/Sharing';
 
 /** What the app takes from the phone. */
@@ -11,8 +14,12 @@ export interface DeviceServices extends SessionPorts {
   haptics: Haptics;
   imageSource: ImageSource;
   printer: Printer;
+  reminders: Reminders;
   sharing: Sharing;
 }
 
 /** Everything that an entry point hands to the app. */
-export interface Services extends DeviceServices {}
+export interface Services extends DeviceServices {
+  createBilling: CreateBilling;
+  identityProviders: IdentityProviders;
+}

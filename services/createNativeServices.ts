@@ -7,6 +7,7 @@ import { createNativeHaptics } from './haptics/createNativeHaptics';
 import { createNativeImageSource } from './media/createNativeImageSource';
 import { openNativeFileStore } from './media/openNativeFileStore';
 import { createNativePrinter } from './printing/createNativePrinter';
+import { createNativeReminders } from './reminders/createNativeReminders';
 import type { DeviceServices } from './Services';
 import { createNativeSharing } from './sharing/createNativeSharing';
 import { createDevicePorts } from './sync/createDevicePorts';
@@ -23,6 +24,7 @@ export function createNativeServices(apiUrl: string): DeviceServices {
     haptics: createNativeHaptics(),
     imageSource: createNativeImageSource(),
     printer: createNativePrinter(),
+    reminders: createNativeReminders(),
     sharing: createNativeSharing(),
   };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { RunningTimerBar } from '@/components/RunningTimerBar';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -36,7 +37,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   return (
     <View>
-      {/* TIMER */}
+      <RunningTimerBar />
       <View testID="navigation-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => {

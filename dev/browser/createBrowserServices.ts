@@ -4,6 +4,7 @@ import { createNativeHaptics } from '@/services/haptics/createNativeHaptics';
 import type { DeviceServices } from '@/services/Services';
 import { createDevicePorts } from '@/services/sync/createDevicePorts';
 
+import { createBrowserReminders } from './createBrowserReminders';
 import { createFakeImageSource } from './createFakeImageSource';
 import { createFakePrinter } from './createFakePrinter';
 import { createFakeSharing } from './createFakeSharing';
@@ -28,6 +29,7 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
     haptics: createNativeHaptics(),
     imageSource: createFakeImageSource(),
     printer: createFakePrinter(),
+    reminders: createBrowserReminders(),
     sharing: createFakeSharing(),
   };
 }
