@@ -1,11 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 
 interface ListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   hasFloatingButton?: boolean;
 }
 

@@ -5,9 +5,12 @@ test.each([
   ['week', 0, 1, '2027-03-29', '2027-04-04'],
   ['week', -1, 0, '2027-03-21', '2027-03-27'],
   ['month', -1, 1, '2027-02-01', '2027-02-28'],
-] as const)('the %s at offset %i with first weekday %i', (unit, offset, weekday, startDate, endDate) => {
-  expect(getPeriodRange(unit, offset, '2027-03-31', weekday)).toEqual({ startDate, endDate });
-});
+] as const)(
+  'the %s at offset %i with first weekday %i',
+  (unit, offset, weekday, startDate, endDate) => {
+    expect(getPeriodRange(unit, offset, '2027-03-31', weekday)).toEqual({ startDate, endDate });
+  },
+);
 
 test.each([
   ['2027-03-31', '2027-03-31', 'Today, Mar 31'],
