@@ -1,0 +1,52 @@
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+
+import { JobCard } from '@/components/JobCard';
+import { List } from '@/components/ui/List';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { sortColumnJobs } from '@/models/board/columns';
+import { rankExactNumberFirst } from '@/models/board/jobSearch';
+import type { Job } from '@/models/records';
+
+import type { FilteredColumn } from './useBoardColumns';
+import { useBoardFilter } from './useBoardFilter';
+
+const LIST_PADDING = { paddingTop: 2 };
+
+const renderJob: ListRenderItem<Job> = ({ item }) => <JobCard job={item} />;
+const getJobKey = (job: Job) => job.id;
+
+interface JobColumnProps {
+  column: FilteredColumn;
+  query: string;
+  emptyState: ReactElement;
+}
+
+export function JobColumn({ column, query, emptyState }: JobColumnProps): ReactElement {
+  const { jobs, status, isMatch } = column;
+  const refreshProps = useSyncRefresh();
+  const { filter } = useBoardFilter();
+  const listRef = useRef<FlashListRef<Job>>(null);
+  const sortedJobs = useMemo(() => sortColumnJobs(jobs, status.isClosed), [jobs, status.isClosed]);
+  const matchingJobs = useMemo(
+    () => rankExactNumberFirst(sortedJobs.filter(isMatch), query),
+    [sortedJobs, isMatch, query],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filter]);
+
+  return (
+    <List
+      ref={listRef}
+      data={matchingJobs}
+      renderItem={renderJob}
+      keyExtractor={getJobKey}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={LIST_PADDING}
+      hasFloatingButton
+      {...refreshProps}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { useCurrentMember } from '@/hooks/useCurrentMember';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
+import { useRecordMap, useRecords } from '@/hooks/useRecords';
+import { useStatuses } from '@/hooks/useStatuses';
+import { useToday } from '@/hooks/useToday';
+import { type BoardColumn, groupJobsByStatus } from '@/models/board/columns';
+import { createFilterPredicate, type JobFilter } from '@/models/board/jobFilter';
+import { createSearchPredicate } from '@/models/board/jobSearch';
+import { getWeekRange } from '@/models/dates';
+import type { Job } from '@/models/records';
+
+import { useSearchIndexing } from './useSearchIndexing';
+
+export interface FilteredColumn extends BoardColumn {
+  /** Tests one of `jobs` against the filter and the search. */
+  isMatch: (job: Job) => boolean;
+  matchCount: number;
+}
+
+export function useBoardColumns(query: string, filter: JobFilter): FilteredColumn[] {
+  const jobs = useRecords('job');
+  const customersById = useRecordMap('customer');
+  const statuses = useStatuses();
+  const memberId = useCurrentMember().id;
+  const today = useToday();
+  const firstWeekday = useFirstWeekday();
+  useSearchIndexing(jobs, customersById);
+
+  const columns = useMemo(() => groupJobsByStatus(jobs, statuses), [jobs, statuses]);
+  return useMemo(() => {
+    const week = getWeekRange(today, firstWeekday);
+    const matchesFilter = createFilterPredicate(filter, { memberId, today, week });
+    const matchesSearch = createSearchPredicate(query, customersById);
+    return columns.map((column) => {
+      const isMatch = (job: Job) =>
+        matchesFilter(job, column.status.isClosed) && matchesSearch(job);
+      return { ...column, isMatch, matchCount: column.jobs.filter(isMatch).length };
+    });
+  }, [columns, customersById, filter, firstWeekday, memberId, query, today]);
+}
