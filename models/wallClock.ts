@@ -1,0 +1,49 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { startOfMinute } from 'date-fns/startOfMinute';
+
+import { formatInstant } from './dateFormat';
+import { type CalendarDate, type ClockTime, toCalendarDate, toClockTime, toInstant } from './dates';
+
+export const SKIPPED_TIME_MESSAGE = 'The clocks skip this time on that day.';
+
+/** An instant as a form shows it, in the phone's time zone. */
+export interface WallClock {
+  date: CalendarDate;
+  time: ClockTime;
+}
+
+/** Returns empty strings for a missing `instant`. */
+export function toWallClock(instant: Date | string | null | undefined): WallClock {
+  if (!instant) return { date: '', time: '' };
+  return { date: toCalendarDate(new Date(instant)), time: toClockTime(new Date(instant)) };
+}
+
+export function isSameWallClock(first: WallClock, second: WallClock): boolean {
+  return first.date === second.date && first.time === second.time;
+}
+
+/**
+ * Returns the ISO instant of `wallClock`, in whole minutes. The hour that repeats when daylight
+ * saving ends has two: `savedInstant` if it is one of them, otherwise the first.
+ */
+export function resolveInstant(wallClock: WallClock, savedInstant?: string | null): string {
+  const isUnedited = savedInstant && isSameWallClock(wallClock, toWallClock(savedInstant));
+  const instant = isUnedited
+    ? startOfMinute(savedInstant)
+    : toInstant(wallClock.date, wallClock.time);
+  return instant.toISOString();
+}
+
+/** True for a time in the hour that is left out when daylight saving begins. */
+export function isSkippedTime({ date, time }: WallClock): boolean {
+  return toClockTime(toInstant(date, time)) !== time;
+}
+
+/** Returns "9:00 AM – 11:30 AM", with "(+1 day)" after a later day's end, or "Since 9:00 AM". */
+export function formatTimeRange(start: string, end: string | null, locale: string): string {
+  const startText = formatInstant(start, 'time', locale);
+  if (end === null) return `Since ${startText}`;
+  const range = `${startText} – ${formatInstant(end, 'time', locale)}`;
+  const dayCount = differenceInCalendarDays(end, start);
+  return dayCount === 0 ? range : `${range} (+${dayCount} ${dayCount === 1 ? 'day' : 'days'})`;
+}
