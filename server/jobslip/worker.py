@@ -1,20 +1,26 @@
-"""Entry point of the mail worker: `celery --app jobslip.worker worker --beat`."""
+"""Entry point of the worker: `celery --app jobslip.worker worker --beat`."""
 
 from functools import partial
 from uuid import UUID
 
 from celery import Celery
+from celery.schedules import crontab
+from celery.signals import setup_logging
 
+from jobslip.billing.reconciliation import RECONCILE_INTERVAL_SECONDS, reconcile_plans
+from jobslip.billing.settings import BillingSettings
+from jobslip.billing.verifiers import create_billing_services
 from jobslip.database import create_session_factory
+from jobslip.logs import configure_logging
 from jobslip.mail.broker import SEND_MAIL_TASK_NAME
 from jobslip.mail.outbox import deliver_mail, list_due_mail_ids
 from jobslip.mail.settings import BrokerSettings, SmtpSettings
 from jobslip.mail.smtp import send_by_smtp
 from jobslip.settings import DatabaseSettings
-
-SCAN_TASK_NAME = "jobslip.publish_due_mail"
+from jobslip.sync.applied_changes import prune_applied_changes
 
 smtp_settings = SmtpSettings()
+billing = create_billing_services(BillingSettings())
 # The engine connects lazily, so each forked worker process opens its own connections.
 session_factory = create_session_factory(DatabaseSettings().database_url)
 
@@ -25,13 +31,12 @@ app.conf.update(
     task_ignore_result=True,
     worker_prefetch_multiplier=1,
     broker_connection_max_retries=None,
-    beat_schedule={
-        SCAN_TASK_NAME: {
-            "task": SCAN_TASK_NAME,
-            "schedule": smtp_settings.mail_scan_interval_seconds,
-        }
-    },
 )
+
+
+@setup_logging.connect
+def replace_celery_logging(**_signal_arguments: object) -> None:
+    configure_logging()
 
 
 @app.task(name=SEND_MAIL_TASK_NAME)
@@ -40,10 +45,29 @@ def send_mail(mail_id: str) -> None:
         deliver_mail(session, UUID(mail_id), partial(send_by_smtp, settings=smtp_settings))
 
 
-@app.task(name=SCAN_TASK_NAME)
+@app.task
 def publish_due_mail() -> None:
     """Publish the mail whose first publication or last attempt failed."""
     with session_factory() as session:
         mail_ids = list_due_mail_ids(session)
     for mail_id in mail_ids:
         send_mail.delay(str(mail_id))
+
+
+@app.task
+def prune_change_ids() -> None:
+    with session_factory() as session:
+        prune_applied_changes(session)
+
+
+@app.task
+def reconcile_workspace_plans() -> None:
+    with session_factory() as session:
+        reconcile_plans(session, billing)
+
+
+app.add_periodic_task(
+    RECONCILE_INTERVAL_SECONDS, reconcile_workspace_plans.s(), expires=RECONCILE_INTERVAL_SECONDS
+)
+app.add_periodic_task(smtp_settings.mail_scan_interval_seconds, publish_due_mail.s())
+app.add_periodic_task(crontab(hour=3, minute=0), prune_change_ids.s())

@@ -5,7 +5,7 @@ from uuid import UUID
 from email_validator import validate_email
 from pydantic import AfterValidator, StringConstraints, model_validator
 
-from jobslip.field_types import EmailAddress, Name
+from jobslip.field_types import EmailAddress, Name, Price
 from jobslip.schemas import ApiModel
 
 MailState = Literal["queued", "sent", "failed"]
@@ -23,6 +23,7 @@ class CreateInviteRequest(ApiModel):
     name: Name
     email: Annotated[EmailAddress, AfterValidator(_normalize_recipient)]
     member_id: UUID | None = None
+    hourly_rate: Price | None = None
 
 
 class RevokeInviteRequest(ApiModel):

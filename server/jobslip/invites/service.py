@@ -1,6 +1,7 @@
 """The owner's side: creating, resending, listing and revoking invites."""
 
 from datetime import UTC, datetime, timedelta
+from decimal import Decimal
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, func, select
@@ -43,6 +44,8 @@ def issue_invite(
     took_seat_earlier = _delete_invite(session, member)
     member.name = request.name
     member.email = request.email
+    if request.hourly_rate is not None:
+        member.hourly_rate = Decimal(request.hourly_rate)
     member.user_id = None
     member.active = True
     member.invite_state = InviteState.PENDING

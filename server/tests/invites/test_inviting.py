@@ -23,6 +23,14 @@ def test_invite_adds_a_pending_member(owner):
     assert (record["active"], record["inviteState"]) == (True, "pending")
 
 
+def test_resending_keeps_the_hourly_rate(owner):
+    member_id = send_invite(owner, hourlyRate="42.5").json()["memberId"]
+
+    send_invite(owner, memberId=member_id)
+
+    assert owner.pull_record("member", member_id)["hourlyRate"] == "42.5"
+
+
 def test_invite_expires_after_14_days(owner):
     expires_at = datetime.fromisoformat(send_invite(owner).json()["expiresAt"])
 

@@ -1,0 +1,46 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { Pressable, Text } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { FONT_FAMILIES } from '@/constants/theme';
+
+import type { ProviderButtonProps } from './IdentityProviders';
+
+export const PROVIDER_BUTTON_HEIGHT = 50;
+
+interface BrandButtonProps extends ProviderButtonProps {
+  title: string;
+  logo: 'logo-apple' | 'logo-google';
+}
+
+/** A monochrome sign-in button, for a platform on which the provider has no native one. */
+export function BrandButton({ title, logo, onPress }: BrandButtonProps): ReactElement {
+  const { colors, isDark } = useUnistyles().theme;
+  const [backgroundColor, color] = isDark ? [colors.paper, colors.ink] : [colors.ink, colors.paper];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, { backgroundColor }, pressed && styles.pressed]}
+    >
+      <Ionicons aria-hidden name={logo} size={20} color={color} />
+      <Text style={[styles.title, { color }]}>{title}</Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minHeight: PROVIDER_BUTTON_HEIGHT,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: theme.radius.input,
+  },
+  pressed: { opacity: 0.6 },
+  title: { flexShrink: 1, fontFamily: FONT_FAMILIES.semibold, fontSize: 16, textAlign: 'center' },
+}));
