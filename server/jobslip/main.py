@@ -11,8 +11,8 @@ from pydantic_settings import BaseSettings
 from jobslip.app import create_app
 from jobslip.auth.context import create_auth_services
 from jobslip.auth.settings import AuthSettings
-from jobslip.billing.context import BillingServices
 from jobslip.billing.settings import BillingSettings
+from jobslip.billing.verifiers import create_billing_services
 from jobslip.logs import configure_logging
 from jobslip.mail.broker import CeleryMailer
 from jobslip.mail.settings import BrokerSettings
@@ -34,7 +34,7 @@ def create_production_app() -> FastAPI:
         settings=Settings(),
         auth=create_auth_services(AuthSettings()),
         mailer=CeleryMailer(BrokerSettings()),
-        billing=BillingServices(BillingSettings(), {}),
+        billing=create_billing_services(BillingSettings()),
     )
 
 

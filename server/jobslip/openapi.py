@@ -3,6 +3,7 @@
 from typing import Any
 
 from fastapi import FastAPI
+from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from jobslip.sync.entities import ENTITIES
@@ -10,7 +11,7 @@ from jobslip.sync.schemas import StreamFrame, StreamSubscription
 
 
 def build_openapi_document(app: FastAPI) -> dict[str, Any]:
-    models = [
+    models: list[type[BaseModel]] = [
         *(entity.fields_schema for entity in ENTITIES.values()),
         StreamSubscription,
         StreamFrame,

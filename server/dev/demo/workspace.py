@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from dev.identity_provider import derive_subject
 from jobslip.auth.dependencies import Membership, get_current_member
+from jobslip.auth.provider import Provider
 from jobslip.billing.plans import set_operator_plan
 from jobslip.enums import EntityName, InviteState, Plan
 from jobslip.media.service import store_upload
@@ -52,7 +53,7 @@ def get_local_date(days_from_today: int) -> date:
 
 
 def create_demo_user(session: Session, name: str, email: str) -> User:
-    subject = derive_subject("google", email)
+    subject = derive_subject(Provider.GOOGLE, email)
     user = User(
         provider="google", subject=subject, name=name, email=email, is_email_authoritative=True
     )
