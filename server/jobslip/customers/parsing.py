@@ -1,0 +1,93 @@
+"""Converts a table to customers, skipped rows and warnings."""
+
+import re
+from collections import Counter
+from dataclasses import dataclass
+
+from openpyxl.utils import get_column_letter
+
+from jobslip.customers.errors import InvalidRowError, shorten_text
+from jobslip.customers.rows import parse_row
+from jobslip.customers.schemas import CustomerField, ImportColumn, ImportedCustomer, SkippedRow
+from jobslip.customers.table import Row, Table
+from jobslip.customers.warnings import list_warnings
+
+_DELIMITER_NAMES = {",": "comma", ";": "semicolon", "\t": "tab", "|": "bar"}
+_TOTAL_CAPTION = re.compile(r"(grand |sub)?totals?\b[\s:]*(\d.*)?", re.IGNORECASE)
+# What report writers put below a list: a time stamp, a page number or a count.
+_FOOTER_TEXT = re.compile(
+    r"(exported|generated|printed|created) (on|at|by|from|\d).*|source: .*|page \d+( of \d+)?"
+    r"|.*\b\d{4},? \d{1,2}:\d\d.*|\(?\d+ (rows|records|customers|clients|contacts)\b.*",
+    re.IGNORECASE,
+)
+
+
+@dataclass(frozen=True)
+class ParsedTable:
+    columns: list[ImportColumn]
+    customers: list[ImportedCustomer]
+    skipped_rows: list[SkippedRow]
+    warnings: list[str]
+
+
+def parse_table(table: Table) -> ParsedTable:
+    header = table.header
+    columns = sorted(header.columns, key=lambda column: column.rank)
+    usual_cell_count = Counter(len(row.cells) for row in table.rows).most_common(1)[0][0]
+    customers, skipped_rows = [], []
+    for row in table.rows:
+        # A printed report repeats its header on each page.
+        if row.cells == header.row.cells:
+            continue
+        try:
+            _reject_footer(row)
+            _reject_shifted_cells(row, table, usual_cell_count)
+            customers.append(parse_row(row, columns))
+        except InvalidRowError as error:
+            name = _find_raw_name(row, table)
+            skipped_rows.append(SkippedRow(row_number=row.number, name=name, reason=str(error)))
+    warnings = [*table.warnings, *list_warnings(table, customers)]
+    return ParsedTable(_list_used_columns(table), customers, skipped_rows, warnings)
+
+
+def _reject_footer(row: Row) -> None:
+    first_text, *other_texts = (cell.strip() for cell in row.cells if cell.strip())
+    if _TOTAL_CAPTION.fullmatch(first_text) or (
+        not other_texts and _FOOTER_TEXT.fullmatch(first_text)
+    ):
+        raise InvalidRowError("It looks like a total or a footer.")
+
+
+def _reject_shifted_cells(row: Row, table: Table, usual_cell_count: int) -> None:
+    """An unquoted delimiter inside a value moves every later value to the wrong column."""
+    heading_count = len(table.header.row.cells)
+    if table.delimiter is None or len(row.cells) <= heading_count:
+        return
+    if len(row.cells) > usual_cell_count or "".join(row.cells[heading_count:]).strip():
+        raise InvalidRowError(
+            f"It has {len(row.cells)} values for {heading_count} headings. Put quotation marks "
+            f"around any value that has a {_DELIMITER_NAMES[table.delimiter]} in it."
+        )
+
+
+def _find_raw_name(row: Row, table: Table) -> str | None:
+    words = (
+        word
+        for column in table.header.columns
+        if column.field is CustomerField.NAME
+        for word in shorten_text(row.get_cell(column.index)).split()
+    )
+    return shorten_text(" ".join(dict.fromkeys(words))) or None
+
+
+def _list_used_columns(table: Table) -> list[ImportColumn]:
+    fields_by_index = {column.index: column.field for column in table.header.columns}
+    used_indexes = {index for row in table.rows for index, cell in enumerate(row.cells) if cell}
+    return [
+        ImportColumn(
+            heading=shorten_text(table.header.row.get_cell(index))
+            or f"Column {get_column_letter(index + 1)}",
+            field=fields_by_index.get(index),
+        )
+        for index in sorted(used_indexes)
+    ]
