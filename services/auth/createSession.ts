@@ -49,6 +49,9 @@ export function createSession(ports: SessionPorts): Session {
   const api = new ApiConnection(ports, () => runInBackground(expireSession));
   let syncingWorkspace: OpenWorkspace | null = null;
   let unsubscribeFromConnectivity: Unsubscribe | undefined;
+  // Replies to `/me` can arrive out of order, or after another user has signed in.
+  let lastRequestNumber = 0;
+  let lastOutdatedRequestNumber = 0;
 
   function runInBackground(transition: () => Promise<void>): void {
     transitions.run(transition).catch(ports.reportError);
@@ -109,11 +112,12 @@ export function createSession(ports: SessionPorts): Session {
   }
 
   async function reloadAccount(): Promise<void> {
+    const requestNumber = ++lastRequestNumber;
     const { data } = await getAccount({ client: api.client, throwOnError: true });
     await transitions.run(async () => {
-      const { account } = store.getState();
-      const isSameSession = api.tokens && (!account || account.user.id === data.user.id);
-      if (isSameSession) await storeAndApplyAccount(data);
+      if (!api.tokens || requestNumber <= lastOutdatedRequestNumber) return;
+      lastOutdatedRequestNumber = requestNumber;
+      await storeAndApplyAccount(data);
     });
   }
 
@@ -175,6 +179,7 @@ export function createSession(ports: SessionPorts): Session {
         // The stored account must never be paired with another user's tokens.
         await accounts.removeAccount();
         await api.setTokens(tokens);
+        lastOutdatedRequestNumber = lastRequestNumber;
         store.setState({ account: null, hasSessionExpired: false });
       });
       await reloadAccount();

@@ -43,6 +43,11 @@ export function isTemporarilyRejected({ rejection, isReplay }: OutboxChange): bo
   return isReplay === true || rejection.statusCode === 404 || isLimitErrorCode(rejection.errorCode);
 }
 
+/** Returns whether the workspace has changed since a temporary rejection. */
+export function isRetryDue(change: OutboxChange, cursor: number): boolean {
+  return isTemporarilyRejected(change) && change.rejection?.cursor !== cursor;
+}
+
 export function isDeletion(change: Change): boolean {
   return typeof change.fields.deletedAt === 'string';
 }

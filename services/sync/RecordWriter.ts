@@ -66,6 +66,8 @@ function buildDrafts({ replica, ports }: SyncContext, writes: RecordWrite[]): Dr
     if (!record && !isCreation && entity !== 'workspace') {
       throw new Error(`Cannot ${write.action} ${entity} ${id}: the record is not loaded`);
     }
+    // An edit is newer than the value that it replaces, whatever the device clock says.
+    if (record?.updatedAt) updatedAt = Math.max(updatedAt, Date.parse(String(record.updatedAt)));
     const fields = selectEditedFields(entity, record ?? {}, getFields(write, record, updatedAt));
     for (const field of Object.keys(fields)) fields[field] ??= null;
     if (isCreation) validateCreationFields(entity, fields);

@@ -42,7 +42,7 @@ export function createSyncActions(context: SyncContext, engine: SyncEngine): Syn
         const discarded = [...dependants, change];
         try {
           // Dependants go first, so that an interruption leaves none without its parent.
-          await outbox.remove(dependants);
+          await outbox.remove([...dependants].reverse());
           await outbox.remove([change]);
         } finally {
           replica.publish(discarded);

@@ -99,6 +99,11 @@ export class SyncEngine {
     return this.queuedSync;
   }
 
+  /** Resolves when the syncs and frames queued so far have been processed. */
+  waitUntilIdle(): Promise<void> {
+    return this.queue.waitUntilIdle();
+  }
+
   private handleDeviceChange(): void {
     if (this.isConnected && this.isForeground) this.stream.open();
     else this.stream.close();

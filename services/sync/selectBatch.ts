@@ -1,9 +1,4 @@
-import {
-  dependsOnAny,
-  getMediaAddress,
-  isTemporarilyRejected,
-  type OutboxChange,
-} from './OutboxChange';
+import { dependsOnAny, getMediaAddress, isRetryDue, type OutboxChange } from './OutboxChange';
 
 export const MAX_BATCH_CHANGE_COUNT = 500;
 /** At 3 bytes a character this is well under the server's 2 MB, and sendable within the timeout. */
@@ -23,8 +18,7 @@ export function selectBatch(
   let batchLength = 0;
 
   for (const change of unsent) {
-    const isRetryDue = isTemporarilyRejected(change) && change.rejection?.cursor !== cursor;
-    if (change.rejection && !isRetryDue) continue;
+    if (change.rejection && !isRetryDue(change, cursor)) continue;
     const address = getMediaAddress(change);
     const fieldKeys = Object.keys(change.fields).map((field) => `${change.id}.${field}`);
     if (
