@@ -8,11 +8,13 @@ import { FirstSyncScreen } from './FirstSyncScreen';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RecoveryScreen } from './RecoveryScreen';
+import { useReminderCancellation } from './settings/useReminderCancellation';
 import { WorkspaceRoot } from './WorkspaceRoot';
 
 /** Shows the part of the app that the session's status allows. */
 export function SessionRouter(): ReactElement {
   const { status, restart } = useSession();
+  useReminderCancellation();
   switch (status) {
     case 'loading':
       return (

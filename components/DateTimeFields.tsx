@@ -10,11 +10,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import { formatDay, formatInstant, formatShortDate } from '@/models/dateFormat';
+import {
+  formatClockTime,
+  formatDay,
+  formatShortDate,
+  toReferenceInstant,
+} from '@/models/dateFormat';
 import { toCalendarDate, toClockTime, toInstant } from '@/models/dates';
-
-/** A day without a daylight-saving change, on which every wall-clock time exists. */
-const REFERENCE_DATE = '2001-01-10';
 
 interface PickedFieldProps extends FieldProps {
   /** A `CalendarDate` or `ClockTime`; the empty string when nothing is picked. */
@@ -42,13 +44,12 @@ export function DateField(props: PickedFieldProps & { isCompact?: boolean }): Re
 
 export function TimeField(props: PickedFieldProps): ReactElement {
   const locale = useLocale();
-  const instant = props.value ? toInstant(REFERENCE_DATE, props.value) : undefined;
   return (
     <PickerField
       {...props}
       mode="time"
-      text={instant && formatInstant(instant, 'time', locale)}
-      getInitialValue={() => instant ?? new Date()}
+      text={props.value ? formatClockTime(props.value, locale) : undefined}
+      getInitialValue={() => (props.value ? toReferenceInstant(props.value) : new Date())}
       onPick={(date) => props.onChange(toClockTime(date))}
     />
   );

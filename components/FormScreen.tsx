@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { FieldError } from '@/components/ui/Field';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -11,6 +9,7 @@ import { useConfirmDiscard } from '@/components/ui/useConfirm';
 import type { Tone } from '@/constants/theme';
 import type { FormState } from '@/hooks/useForm';
 
+import { BottomBar } from './BottomBar';
 import { Screen } from './Screen';
 import { SubmitButton } from './SubmitButton';
 
@@ -42,12 +41,10 @@ export function FormScreen({
 
   const saveBar = (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        <View style={styles.barContent}>
-          {form.hasVisibleErrors && <FieldError message="Check the marked fields above." />}
-          <SubmitButton form={form} title={submitTitle} tone={submitTone} />
-        </View>
-      </View>
+      <BottomBar>
+        {form.hasVisibleErrors && <FieldError message="Check the marked fields above." />}
+        <SubmitButton form={form} title={submitTitle} tone={submitTone} />
+      </BottomBar>
     </KeyboardStickyView>
   );
 
@@ -57,18 +54,3 @@ export function FormScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  bar: {
-    borderTopWidth: 1,
-    borderTopColor: theme.colors.border,
-    backgroundColor: theme.colors.surface,
-  },
-  barContent: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: theme.maxContentWidth,
-    gap: 8,
-    padding: theme.space.gutter,
-  },
-}));

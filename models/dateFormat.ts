@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate, toInstant } from './dates';
+import { addCalendarDays, type CalendarDate, type ClockTime, toInstant } from './dates';
 
 const FORMAT_OPTIONS = {
   monthAndDay: { month: 'short', day: 'numeric' },
@@ -32,6 +32,15 @@ export function formatInstant(instant: Date | string, style: DateStyle, locale: 
 
 export function formatDate(date: CalendarDate, style: DateStyle, locale: string): string {
   return formatInstant(toInstant(date), style, locale);
+}
+
+/** Returns `time` on a day without a daylight-saving change, on which every time exists. */
+export function toReferenceInstant(time: ClockTime): Date {
+  return toInstant('2001-01-10', time);
+}
+
+export function formatClockTime(time: ClockTime, locale: string): string {
+  return formatInstant(toReferenceInstant(time), 'time', locale);
 }
 
 function isSameYear(first: CalendarDate, second: CalendarDate): boolean {

@@ -1,6 +1,6 @@
 import type { TokenStore } from '@/services/auth/TokenStore';
 
-import { TOKENS_KEY } from './storageKeys';
+const TOKENS_KEY = 'jobslip.tokens';
 
 export function createFakeTokenStore(): TokenStore {
   return {

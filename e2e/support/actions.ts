@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { User } from './api';
+
 /** A string matches the whole accessible name. */
 type Name = string | RegExp;
 
@@ -18,6 +20,17 @@ export function getText(page: Page, text: Name): Locator {
 
 export async function pressButton(page: Page, name: Name): Promise<void> {
   await getButton(page, name).click();
+}
+
+/** Signs in through the fake Google account chooser, and waits for the first screen after it. */
+export async function signIn(page: Page, { name, email }: User): Promise<void> {
+  const signInButton = page.getByLabel('Sign in with Google');
+  await signInButton.click();
+  await getTextField(page, 'Name').fill(name);
+  await getTextField(page, 'E-mail').fill(email);
+  await getTextField(page, 'E-mail').press('Enter');
+  await expect(signInButton).toHaveCount(0);
+  await expect(page.getByTestId('navigation-bar').first()).toBeVisible();
 }
 
 export async function openTab(page: Page, name: Name): Promise<void> {
