@@ -12,9 +12,12 @@ from jobslip.auth import router as auth_routes
 from jobslip.auth.context import AuthServices
 from jobslip.billing import router as billing_routes
 from jobslip.billing.context import BillingServices
+from jobslip.customers import router as customers
+from jobslip.customers.schemas import MAX_IMPORT_REQUEST_BYTES
 from jobslip.database import close_connections, create_session_factory
 from jobslip.error_handlers import add_error_handlers
 from jobslip.errors import ErrorResponse
+from jobslip.exports import router as exports
 from jobslip.invites import router as invites
 from jobslip.mail.mailer import Mailer
 from jobslip.media import router as media
@@ -34,12 +37,15 @@ ROUTERS = (
     sync.router,
     media.router,
     billing_routes.router,
+    customers.router,
+    exports.router,
 )
 
 # Any other path has `DEFAULT_MAX_BODY_BYTES`.
 MAX_BODY_BYTES_BY_PATH = {
     "/sync/push": MAX_PUSH_BYTES,
     "/photos": MAX_UPLOAD_REQUEST_BYTES,
+    "/customers/import": MAX_IMPORT_REQUEST_BYTES,
 }
 
 
