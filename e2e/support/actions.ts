@@ -24,7 +24,7 @@ export async function pressButton(page: Page, name: Name): Promise<void> {
 
 /** Signs in through the fake Google account chooser, and waits for the first screen after it. */
 export async function signIn(page: Page, { name, email }: User): Promise<void> {
-  const signInButton = page.getByLabel('Sign in with Google');
+  const signInButton = page.getByText('Sign in with Google');
   await signInButton.click();
   await getTextField(page, 'Name').fill(name);
   await getTextField(page, 'E-mail').fill(email);
