@@ -64,7 +64,10 @@ class GooglePlayVerifier:
 
     def fetch_subscription(self, purchase_id: str) -> Subscription:
         response = self._send_request("GET", f"subscriptionsv2/tokens/{purchase_id}")
-        purchase = SubscriptionPurchase.model_validate_json(response.content)
+        try:
+            purchase = SubscriptionPurchase.model_validate_json(response.content)
+        except ValueError as error:
+            raise build_outage_error(Store.GOOGLE_PLAY, "its response is malformed") from error
         if purchase.test_purchase is not None and not self._accepts_test_purchases:
             raise build_purchase_error("test purchases are not accepted")
         items = [item for item in purchase.line_items if item.product_id == self._product_id]
@@ -95,7 +98,7 @@ class GooglePlayVerifier:
         url = f"{API_URL}/applications/{self._package_name}/purchases/{path}"
         try:
             with AuthorizedSession(self._credentials) as session:  # type: ignore[no-untyped-call]
-                response: Response = session.request(
+                response: Response = session.request(  # type: ignore[no-untyped-call]
                     method, url, json=body, timeout=REQUEST_TIMEOUT_SECONDS
                 )
         except (GoogleAuthError, RequestException) as error:

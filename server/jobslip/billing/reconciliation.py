@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from jobslip.billing.context import BillingServices
@@ -53,7 +53,8 @@ def _list_due_purchase_ids(session: Session, store: Store) -> list[str]:
             Purchase.expires_at > now - RECOVERY_PERIOD,
             has_expired_since_check | (Purchase.checked_at <= now - CHECK_INTERVAL),
         )
-        .order_by(has_expired_since_check.desc(), Purchase.checked_at)
+        # A failure ends a store's run, so a purchase that always fails must not always be first.
+        .order_by(func.random())
         .limit(MAX_CHECKS_PER_STORE)
     )
     return list(session.scalars(query))
