@@ -1,8 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { formatInstant } from './dateFormat';
 import { type CalendarDate, type ClockTime, toCalendarDate, toClockTime, toInstant } from './dates';
+
+const MS_PER_MINUTE = 60_000;
 
 export const SKIPPED_TIME_MESSAGE = 'The clocks skip this time on that day.';
 
@@ -18,7 +19,7 @@ export function toWallClock(instant: Date | string | null | undefined): WallCloc
   return { date: toCalendarDate(new Date(instant)), time: toClockTime(new Date(instant)) };
 }
 
-export function isSameWallClock(first: WallClock, second: WallClock): boolean {
+function isSameWallClock(first: WallClock, second: WallClock): boolean {
   return first.date === second.date && first.time === second.time;
 }
 
@@ -27,11 +28,12 @@ export function isSameWallClock(first: WallClock, second: WallClock): boolean {
  * saving ends has two: `savedInstant` if it is one of them, otherwise the first.
  */
 export function resolveInstant(wallClock: WallClock, savedInstant?: string | null): string {
-  const isUnedited = savedInstant && isSameWallClock(wallClock, toWallClock(savedInstant));
-  const instant = isUnedited
-    ? startOfMinute(savedInstant)
-    : toInstant(wallClock.date, wallClock.time);
-  return instant.toISOString();
+  if (!savedInstant || !isSameWallClock(wallClock, toWallClock(savedInstant))) {
+    return toInstant(wallClock.date, wallClock.time).toISOString();
+  }
+  // `Date.setSeconds`, which date-fns rounds with, would jump to the first of two repeated hours.
+  const savedMs = Date.parse(savedInstant);
+  return new Date(savedMs - (savedMs % MS_PER_MINUTE)).toISOString();
 }
 
 /** True for a time in the hour that is left out when daylight saving begins. */

@@ -1,6 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getTextField, openTab, pickValue, pressButton, selectOption } from './actions';
+import {
+  getButton,
+  getText,
+  getTextField,
+  openTab,
+  pickValue,
+  pressButton,
+  selectOption,
+} from './actions';
+import type { Company } from './api';
 
 interface TimeInput {
   /** `HH:mm`. */
@@ -59,4 +68,75 @@ export async function fillMaterialSheet(page: Page, input: MaterialInput): Promi
 export async function addMaterial(page: Page, input: MaterialInput): Promise<void> {
   await fillMaterialSheet(page, input);
   await saveSheet(page);
+}
+
+/** Adds a task on the Tasks tab with the Return key. */
+export async function addTask(page: Page, title: string): Promise<void> {
+  await getTextField(page, 'New task').fill(title);
+  await page.keyboard.press('Enter');
+}
+
+/** Adds a dated note on the Notes tab. */
+export async function addNote(page: Page, text: string): Promise<void> {
+  await pressButton(page, 'Add note');
+  await getTextField(page, 'Note').fill(text);
+  await saveSheet(page);
+  await expect(getText(page, text)).toBeVisible();
+}
+
+/** Drags the row titled `title` of an `OrderedList` onto the row titled `targetTitle`. */
+export async function dragRow(page: Page, title: string, targetTitle: string): Promise<void> {
+  const handle = getButton(page, `Move ${title}`);
+  const target = (await getButton(page, `Move ${targetTitle}`).boundingBox())!;
+  const restingWidth = (await handle.boundingBox())!.width;
+  await handle.hover();
+  await page.mouse.down();
+  // The row grows once the hold has started the drag.
+  await expect.poll(async () => (await handle.boundingBox())!.width).toBeGreaterThan(restingWidth);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });
+  await page.mouse.up();
+}
+
+/** Makes every write to the device's storage fail as on a full disk, or work again. */
+export async function setStorageFull(page: Page, isFull: boolean): Promise<void> {
+  await page.evaluate((shouldFail) => {
+    const store = IDBObjectStore.prototype as IDBObjectStore & {
+      originalPut?: IDBObjectStore['put'];
+    };
+    store.originalPut ??= store.put;
+    store.put = shouldFail
+      ? () => {
+          throw new DOMException('The quota has been exceeded', 'QuotaExceededError');
+        }
+      : store.originalPut;
+  }, isFull);
+}
+
+/** Creates a vehicle that counts miles, through the API. Returns its id. */
+export function createVehicle(company: Company, name = 'Transit van'): Promise<string> {
+  return company.saveRecord('vehicle', { name, odometerUnit: 'mi' });
+}
+
+/** Gives the owner, through the API, a running timer, an open trip and an assigned job. */
+export async function createOpenWork(company: Company): Promise<void> {
+  const { memberId } = company;
+  const start = new Date().toISOString();
+  await company.saveRecord('timeEntry', {
+    jobId: await company.createJob('Alder Street Bakery', { assigneeId: memberId }),
+    memberId,
+    date: start.slice(0, 10),
+    start,
+  });
+  await company.saveRecord('trip', {
+    jobId: await company.createJob('Harbour Dental'),
+    vehicleId: await createVehicle(company),
+    memberId,
+    unit: 'mi',
+    startOdometer: '1200',
+    startAt: start,
+  });
+  await company.createJob('Maple Court Flats', {
+    assigneeId: memberId,
+    itemDetails: 'Booster pump',
+  });
 }

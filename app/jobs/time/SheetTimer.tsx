@@ -13,7 +13,7 @@ interface SheetTimerProps {
   jobId: string;
   memberId: string;
   /** Typed in the sheet, and stored with the timer. */
-  note: string | null;
+  note?: string | null;
 }
 
 /** The Time Entry sheet's Start/Stop timer, the alternative to picking the times. */

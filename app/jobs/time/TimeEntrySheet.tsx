@@ -27,10 +27,13 @@ export function TimeEntrySheet({ jobId, entry }: TimeEntrySheetProps): ReactElem
   const { memberId, note } = form.values;
   const isRunning = entry?.end === null;
 
-  const footer = entry ? (
-    <DeleteEntryButton entity="timeEntry" id={entry.id} label={labels.time} />
-  ) : (
-    <SheetTimer jobId={jobId} memberId={memberId} note={trimToNull(note)} />
+  const footer = (
+    <>
+      {!entry && <SheetTimer jobId={jobId} memberId={memberId} note={trimToNull(note)} />}
+      {/* While there are edits, Save comes first: stopping would close the sheet without them. */}
+      {isRunning && !form.isDirty && <SheetTimer jobId={jobId} memberId={memberId} />}
+      {entry && <DeleteEntryButton entity="timeEntry" id={entry.id} label={labels.time} />}
+    </>
   );
   const title = isRunning ? 'Running timer' : `${entry ? 'Edit' : 'Log'} ${labels.time.lower}`;
 
