@@ -21,7 +21,11 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Chromium treats the page, which the fixtures fulfil, as public, and the API is on loopback.
+      args: ['--disable-features=LocalNetworkAccessChecks'],
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },

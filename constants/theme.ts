@@ -15,6 +15,10 @@ const lightColors = {
   warningTint: '#fff7ed',
   danger: '#b91c1c',
   dangerTint: '#fef2f2',
+  primaryBorder: '#bcd8ec',
+  successBorder: '#b9e4d3',
+  warningBorder: '#f0d5b8',
+  dangerBorder: '#f3c7c7',
   backdrop: 'rgba(0, 0, 0, 0.4)',
   switchThumb: '#ffffff',
   paper: '#ffffff',
@@ -41,6 +45,10 @@ const darkColors: Record<ColorName, string> = {
   warningTint: '#3a2e12',
   danger: '#fca5a5',
   dangerTint: '#3b1d1d',
+  primaryBorder: '#2f496a',
+  successBorder: '#245746',
+  warningBorder: '#614f1e',
+  dangerBorder: '#623838',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 

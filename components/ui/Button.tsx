@@ -82,7 +82,7 @@ const styles = StyleSheet.create((theme) => ({
   tinted: (tone: Tone) => ({
     backgroundColor: theme.colors[`${tone}Tint`],
     borderWidth: 1,
-    borderColor: `${theme.colors[tone]}33`,
+    borderColor: theme.colors[`${tone}Border`],
   }),
   title: { flexShrink: 1 },
 }));

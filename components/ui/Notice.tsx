@@ -47,7 +47,7 @@ const styles = StyleSheet.create((theme) => ({
     padding: 12,
     borderRadius: theme.radius.input,
     borderWidth: 1,
-    borderColor: `${theme.colors[tone]}33`,
+    borderColor: theme.colors[`${tone}Border`],
     backgroundColor: theme.colors[`${tone}Tint`],
   }),
   messageRow: { flexDirection: 'row', gap: 8 },
