@@ -1,9 +1,6 @@
-import { formatInstant } from './dateFormat';
-import { type ClockTime, toInstant } from './dates';
+import { formatClockTime } from './dateFormat';
+import type { ClockTime } from './dates';
 import type { Labels } from './labels';
-
-/** A day without a daylight-saving change, on which every wall-clock time exists. */
-const REFERENCE_DATE = '2001-01-10';
 
 export function createReminderContent({ time, material }: Labels): { title: string; body: string } {
   return {
@@ -17,6 +14,6 @@ export function describeSchedule(
   { time, includeWeekends }: { time: ClockTime; includeWeekends: boolean },
   locale: string,
 ): string {
-  const clockTime = formatInstant(toInstant(REFERENCE_DATE, time), 'time', locale);
+  const clockTime = formatClockTime(time, locale);
   return `${includeWeekends ? 'Every day' : 'Weekdays'} at ${clockTime}`;
 }
