@@ -11,6 +11,7 @@ export async function uploadCustomerFile(
   client: Client,
   { uploadPart, sizeBytes }: PickedDocument,
   mode: ImportMode,
+  locale: string,
 ): Promise<ImportReport> {
   if (sizeBytes !== null && sizeBytes > MAX_IMPORT_BYTES) {
     const message = `sizeBytes ${sizeBytes} exceeds the limit of ${MAX_IMPORT_BYTES}`;
@@ -19,10 +20,11 @@ export async function uploadCustomerFile(
   // The generated serializer would turn React Native's file part into JSON.
   const formData = new FormData();
   formData.append('mode', mode);
+  formData.append('locale', locale);
   formData.append('file', uploadPart);
   const { data } = await importCustomers({
     client,
-    body: { file: uploadPart, mode },
+    body: { file: uploadPart, mode, locale },
     bodySerializer: () => formData,
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: IMPORT_TIMEOUT_MS,

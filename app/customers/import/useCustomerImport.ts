@@ -5,6 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useApiClient } from '@/hooks/useApiClient';
 import { useDescribeError } from '@/hooks/useDescribeError';
 import { useLabels } from '@/hooks/useLabels';
+import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useServices';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import { describeErrorCode } from '@/models/errorMessages';
@@ -29,6 +30,7 @@ export interface CustomerImport {
 export function useCustomerImport(): CustomerImport {
   const client = useApiClient();
   const labels = useLabels();
+  const locale = useLocale();
   const describeError = useDescribeError();
   const { sharing } = useServices();
   const { syncNow } = useSyncActions();
@@ -50,7 +52,7 @@ export function useCustomerImport(): CustomerImport {
     async mutationFn({ document, mode }: { document: PickedDocument; mode: ImportMode }) {
       // The server can find a duplicate only among the customers that have reached it.
       await syncNow();
-      return uploadCustomerFile(client, document, mode);
+      return uploadCustomerFile(client, document, mode, locale);
     },
     onMutate: () => setFailure(undefined),
     onSuccess(newReport) {

@@ -27,11 +27,10 @@ def list_addresses(values: dict[Column, str], names: set[str]) -> list[tuple[str
                 # QuickBooks repeats the name as the first line of an address.
                 if text.strip() and (len(texts) == 1 or text.strip() not in names)
             ]
-            if parts:
+            # Outlook fills in the country of an address that is otherwise empty.
+            if any(part is not Part.COUNTRY for part, _ in parts):
                 addresses.append((group_columns[0].heading, _join_parts(parts)))
-    # Outlook fills in the country of an address that is otherwise empty.
-    countries = {values[column] for column in columns if column.part is Part.COUNTRY}
-    return sorted(addresses, key=lambda address: address[1] in countries)
+    return addresses
 
 
 def _join_parts(parts: list[tuple[Part, str]]) -> str:

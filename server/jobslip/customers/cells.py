@@ -42,7 +42,7 @@ def clean_cell(text: str, column: Column) -> str:
             f"{quote_text(column.heading)} holds the spreadsheet error {text}. Type it in again."
         )
     if column.field is CustomerField.NAME:
-        return "" if text in ("-", "#N/A") else text
+        return text if text != "#N/A" and any(map(str.isalnum, text)) else ""
     is_placeholder = column.field is not CustomerField.NOTES and text.lower() in _PLACEHOLDERS
     return "" if is_placeholder else text
 

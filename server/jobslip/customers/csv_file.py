@@ -6,8 +6,7 @@ from collections.abc import Iterator
 from contextlib import suppress
 from itertools import islice
 
-import charset_normalizer
-
+from jobslip.customers.decoding import decode_text
 from jobslip.customers.errors import InvalidFileError, quote_text
 from jobslip.customers.table import (
     HEADER_SEARCH_ROW_COUNT,
@@ -22,17 +21,10 @@ from jobslip.customers.table import (
 
 # The tab wins a tie, so that a single column of "Smith, John" stays whole.
 DELIMITERS = "\t,;|"
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32", "cp1252", "cp1250", "cp1251", "mac_roman"]
 
 
-def read_csv_table(content: bytes) -> Table:
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
-    if decoded is None:
-        raise InvalidFileError(
-            "This file can’t be read as a list. Save it as “CSV UTF-8” or as an Excel workbook "
-            "(.xlsx) and choose it again."
-        )
-    text = str(decoded)
+def read_csv_table(content: bytes, locale: str) -> Table:
+    text, is_encoding_guessed = decode_text(content, locale)
 
     leading_rows = {delimiter: _read_leading_rows(text, delimiter) for delimiter in DELIMITERS}
     headers = {
@@ -48,7 +40,7 @@ def read_csv_table(content: bytes) -> Table:
     delimiter = max(headers, key=lambda delimiter: headers[delimiter].score)
     data_rows = take_data_rows(number_rows(_read_records(text, delimiter)), headers[delimiter])
     table = Table(headers[delimiter], data_rows, delimiter)
-    if not decoded.encoding.startswith("utf"):
+    if is_encoding_guessed:
         table.warnings += _describe_guessed_encoding(data_rows)
     return table
 

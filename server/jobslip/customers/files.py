@@ -17,7 +17,7 @@ MESSAGES_BY_SIGNATURE = {
 }
 
 
-def read_table(file: BinaryIO) -> Table:
+def read_table(file: BinaryIO, locale: str) -> Table:
     content = file.read(MAX_IMPORT_BYTES + 1)
     if len(content) > MAX_IMPORT_BYTES:
         raise FileTooLargeError(f"is larger than {MAX_IMPORT_BYTES // 1024**2} MB")
@@ -25,5 +25,7 @@ def read_table(file: BinaryIO) -> Table:
         if content.startswith(signature):
             raise InvalidFileError(message)
     return (
-        read_xlsx_table(content) if content.startswith(ZIP_SIGNATURE) else read_csv_table(content)
+        read_xlsx_table(content)
+        if content.startswith(ZIP_SIGNATURE)
+        else read_csv_table(content, locale)
     )

@@ -69,7 +69,7 @@ _PHONE_PATTERN = re.compile(
     r"\d?(numbers?|nummer|num|nos?|nr|s|value)?\d?"
 )
 _EMAIL_PATTERN = re.compile(
-    rf"{_KINDS}(e?mail|courriel|correo(electronico)?){_KINDS}\d?(addr?ess(es|e)?|s|value|id)?\d?"
+    rf"{_KINDS}(e?mail|courriel|correo(electronico)?){_KINDS}\d?(add?ress(es|e)?|s|value|id)?\d?"
 )
 _NOTES_PATTERN = re.compile(
     f"({_OWNER}|internal)?(notes?|comments?|remarks?|memo|description)"

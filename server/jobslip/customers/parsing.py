@@ -14,6 +14,7 @@ from jobslip.customers.warnings import list_warnings
 
 _DELIMITER_NAMES = {",": "comma", ";": "semicolon", "\t": "tab", "|": "bar"}
 _TOTAL_CAPTION = re.compile(r"(grand |sub)?totals?\b[\s:]*(\d.*)?", re.IGNORECASE)
+_AMOUNT = re.compile(r"\W{0,3}\d[\d.,\s]{0,20}\w{0,12}\W{0,3}")
 # What report writers put below a list: a time stamp, a page number or a count.
 _FOOTER_TEXT = re.compile(
     r"(exported|generated|printed|created) (on|at|by|from|\d).*|source: .*|page \d+( of \d+)?"
@@ -52,9 +53,8 @@ def parse_table(table: Table) -> ParsedTable:
 
 def _reject_footer(row: Row) -> None:
     first_text, *other_texts = (cell.strip() for cell in row.cells if cell.strip())
-    if _TOTAL_CAPTION.fullmatch(first_text) or (
-        not other_texts and _FOOTER_TEXT.fullmatch(first_text)
-    ):
+    is_total = _TOTAL_CAPTION.fullmatch(first_text) and all(map(_AMOUNT.fullmatch, other_texts))
+    if is_total or (not other_texts and _FOOTER_TEXT.fullmatch(first_text)):
         raise InvalidRowError("It looks like a total or a footer.")
 
 

@@ -16,9 +16,13 @@ def import_customers(
     caller: CurrentOwner,
     session: DatabaseSession,
     mode: Annotated[ImportMode, Form()] = ImportMode.PREVIEW,
+    locale: Annotated[str, Form(max_length=100)] = "en",
 ) -> ImportReport:
     """Report what a CSV or XLSX file would add. With `mode` `save`, also add it.
 
+    `locale` is a BCP 47 tag. It selects the Windows code page of a file that is not Unicode.
     The `message` of `invalid_import_file` and `import_too_large` is worded for the user.
     """
-    return run_import(session, workspace_id=caller.workspace_id, file=file.file, mode=mode)
+    return run_import(
+        session, workspace_id=caller.workspace_id, file=file.file, mode=mode, locale=locale
+    )

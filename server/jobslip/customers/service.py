@@ -18,9 +18,9 @@ WRITE_BATCH_SIZE = 5_000
 
 
 def run_import(
-    session: Session, *, workspace_id: UUID, file: BinaryIO, mode: ImportMode
+    session: Session, *, workspace_id: UUID, file: BinaryIO, mode: ImportMode, locale: str
 ) -> ImportReport:
-    table = read_table(file)
+    table = read_table(file, locale)
     parsed = parse_table(table)
 
     # Holding the lock from the duplicate check to the commit serializes concurrent imports.
