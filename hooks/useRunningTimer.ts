@@ -1,17 +1,13 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import type { TimeEntry } from '@/models/records';
 
 import { useRecordState } from './useOpenWorkspace';
 
 /** Returns the latest running timer of `memberId`, by default of the current member. */
 export function useRunningTimer(memberId?: string): TimeEntry | undefined {
-  return useRecordState(
-    useShallow((state) =>
-      state.openEntries.timeEntry
-        .filter((entry) => entry.memberId === (memberId ?? state.currentMember?.id))
-        .sort((first, second) => Date.parse(first.start) - Date.parse(second.start))
-        .pop(),
-    ),
+  return useRecordState((state) =>
+    state.openEntries.timeEntry
+      .filter((entry) => entry.memberId === (memberId ?? state.currentMember?.id))
+      .sort((first, second) => Date.parse(first.start) - Date.parse(second.start))
+      .pop(),
   );
 }

@@ -76,10 +76,13 @@ export class Outbox {
     this.changes = [...this.changes, ...changes];
   }
 
-  /** Stores `changes` in place of the changes with the same sequences. */
+  /** Stores `changes` in place of those with the same sequences. One without fields is removed. */
   async replace(changes: OutboxChange[]): Promise<void> {
-    await this.storage.writeValues(changes.map(toEntry));
-    this.mergeChanges(changes);
+    const isEmpty = (change: OutboxChange): boolean => Object.keys(change.fields).length === 0;
+    const replacements = changes.filter((change) => !isEmpty(change));
+    await this.storage.writeValues(replacements.map(toEntry));
+    this.mergeChanges(replacements);
+    await this.remove(changes.filter(isEmpty));
   }
 
   acknowledge(acknowledgements: ReadonlyMap<string, Acknowledgement>): void {

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { REFERENCE_FIELDS } from '@/models/fieldSchemas';
 import type { Change, ErrorCode } from '@/services/api/generated/types.gen';
 
@@ -80,8 +82,8 @@ export function listDependants(change: OutboxChange, changes: OutboxChange[]): O
 }
 
 /**
- * Returns `change` as a pending change with the values that later edits gave to its fields, or null
- * if they gave none. It has a new `changeId`, because an earlier attempt may have been applied.
+ * Returns the rejected `change` as a pending one that agrees with the later edits of its record, or
+ * null if they do not affect it. A creation takes their values; an update loses the fields they set.
  */
 export function repairChange(
   change: OutboxChange,
@@ -92,9 +94,11 @@ export function repairChange(
   for (const later of changes) {
     if (later.id !== change.id || later.sequence <= change.sequence) continue;
     for (const [field, value] of Object.entries(later.fields)) {
-      if (change.isCreation ? field !== 'deletedAt' : field in fields) fields[field] = value;
+      if (!change.isCreation) delete fields[field];
+      else if (field !== 'deletedAt') fields[field] = value;
     }
   }
-  const isUnchanged = Object.keys(fields).every((field) => fields[field] === change.fields[field]);
-  return isUnchanged ? null : { ...change, changeId: createId(), fields, rejection: undefined };
+  if (shallow(fields, change.fields)) return null;
+  // An earlier attempt may have been applied, and the server ignores a repeated `changeId`.
+  return { ...change, changeId: createId(), fields, rejection: undefined };
 }

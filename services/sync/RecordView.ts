@@ -38,6 +38,12 @@ function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
   return previous !== undefined && shallow(previous, next) ? previous : next;
 }
 
+function reuseEqualRecords<Item extends AnyRecord>(previous: Item[], next: Item[]): Item[] {
+  const previousById = new Map(previous.map((record) => [record.id, record]));
+  const records = next.map((record) => reuseIfEqual(previousById.get(record.id), record));
+  return reuseIfEqual(previous, records);
+}
+
 function buildLoadedJob(children: Map<string, JobChild>, previous?: LoadedJob): LoadedJob {
   for (const [id, [, record]] of children) {
     const previousChild = previous?.children.get(id);
@@ -60,8 +66,8 @@ function collectOpenEntries(summaries: Iterable<JobSummary>, previous: OpenEntri
     if (openTrips.length > 0) entries.trip.push(...openTrips);
   }
   return reuseIfEqual(previous, {
-    timeEntry: reuseIfEqual(previous.timeEntry, entries.timeEntry),
-    trip: reuseIfEqual(previous.trip, entries.trip),
+    timeEntry: reuseEqualRecords(previous.timeEntry, entries.timeEntry),
+    trip: reuseEqualRecords(previous.trip, entries.trip),
   });
 }
 

@@ -189,7 +189,7 @@ export class SyncEngine {
     if (this.context.signal.aborted) return;
     this.failureCount = 0;
     this.context.replica.statusStore.setState({ hasStorageError: false });
-    this.setOnline(true);
+    this.setOnline(this.isConnected);
     if (this.stream.isLive || !this.isForeground) this.timer.cancel();
     else this.timer.start(() => this.requestSync(), POLL_INTERVAL_MS);
     this.prefetchMedia();
@@ -198,8 +198,8 @@ export class SyncEngine {
   private handleFailure(error: unknown): void {
     if (hasErrorCode(error, 'membership_ended')) return this.onMembershipEnded();
     const isRequestFailure = error instanceof NetworkError || error instanceof ApiError;
-    if (isRequestFailure) this.setOnline(false);
-    else if (this.failureCount === 0) this.context.ports.reportError(error);
+    this.setOnline(this.isConnected && !isRequestFailure);
+    if (!isRequestFailure && this.failureCount === 0) this.context.ports.reportError(error);
     this.context.replica.statusStore.setState({ hasStorageError: error instanceof StorageError });
     const delayMs = calculateRetryDelayMs(++this.failureCount, POLL_INTERVAL_MS);
     this.timer.start(() => this.requestSync(), delayMs);

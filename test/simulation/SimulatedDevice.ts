@@ -42,6 +42,10 @@ export class SimulatedDevice {
     return this.session.store.getState().status;
   }
 
+  async waitUntilIdle() {
+    await this.session.store.getState().workspace?.engine.waitUntilIdle();
+  }
+
   kill() {
     this.process.isKilled = true;
     this.remainingWriteCount = Infinity;
