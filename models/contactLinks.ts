@@ -18,9 +18,11 @@ export function createMapsUrls(address: string, platform: string): string[] {
  * trunk prefix of "+44 (0)20…" is dropped.
  */
 export function createPhoneUrl(phone: string): string {
-  const number = /\+?\s*\(?\d[\d\s()./\u2010-\u2015-]*/.exec(phone)?.[0] ?? '';
-  const dialledNumber = number.replace(/^(\+[\d\s]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
-  const extension = /[\d\s,](?:ext(?:ension)?\.?|x|#)\s*(\d+)/i.exec(phone)?.[1];
+  // A slash separates two numbers only after a complete one: "030/901820" is a single number.
+  const [firstEntry = ''] = phone.split(/(?<=(?:\d\D*){7})\//);
+  const number = /\(?\+?[\s(]*\d[\d\s()./\u2010-\u2015-]*/.exec(firstEntry)?.[0] ?? '';
+  const dialledNumber = number.replace(/(\+[\d\s]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  const extension = /[\d\s,](?:ext(?:ension)?\.?|x|#)\s*(\d+)/i.exec(firstEntry)?.[1];
   return `tel:${dialledNumber}${extension ? `,${extension}` : ''}`;
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { DateField } from '@/components/DateTimeFields';
@@ -11,15 +11,14 @@ import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useForm } from '@/hooks/useForm';
 import { useLabels } from '@/hooks/useLabels';
 import { useRecord } from '@/hooks/useRecord';
-import { useRecords } from '@/hooks/useRecords';
 import { useStatuses } from '@/hooks/useStatuses';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { suggestCustomers } from '@/models/customerSuggestions';
 import { createJobValues, validateJob } from '@/models/jobForm';
 import { formatJobNumber } from '@/models/jobNumber';
 
 import { EmployeeField } from '../EmployeeField';
 import { CustomerFields } from './CustomerFields';
+import { useCustomerSuggestions } from './useCustomerSuggestions';
 import { useSaveJob } from './useSaveJob';
 
 export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
@@ -27,7 +26,7 @@ export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
   const { trackingEnabled } = useWorkspace();
   const job = useRecord('job', route.params?.jobId);
   const initialCustomer = useRecord('customer', route.params?.customerId);
-  const customers = useRecords('customer');
+  const listSuggestions = useCustomerSuggestions();
   const statuses = useStatuses();
   const addressRef = useRef<TextInputHandle>(null);
   const itemRef = useRef<TextInputHandle>(null);
@@ -35,18 +34,9 @@ export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
 
   const form = useForm({
     initialValues: createJobValues(job, initialCustomer, statuses[0]?.id ?? ''),
-    validate(values) {
-      const isSearching = values.customerId === '';
-      const matches = isSearching ? suggestCustomers(customers, values.customerName) : [];
-      return validateJob(values, matches.length > 0, labels);
-    },
+    validate: (values) => validateJob(values, listSuggestions(values).length > 0, labels),
     onSubmit: useSaveJob(route.params?.jobId),
   });
-  const { customerId, customerName } = form.values;
-  const suggestions = useMemo(
-    () => (customerId === '' ? suggestCustomers(customers, customerName) : []),
-    [customers, customerId, customerName],
-  );
   const title = job
     ? `Edit ${labels.job.lower} ${formatJobNumber(job.number)}`
     : `New ${labels.job.lower}`;
@@ -61,7 +51,7 @@ export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
       ) : null}
       <CustomerFields
         form={form}
-        suggestions={suggestions}
+        suggestions={listSuggestions(form.values)}
         onSubmitEditing={() => addressRef.current?.focus()}
       />
       <TextField

@@ -1,0 +1,31 @@
+import { openJob, pressButton, setOffline } from '../support/actions';
+import { captureMainScreen, captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { createJobs, editJob, exceedLimitOffline } from '../support/jobActions';
+import { addMaterial, logTime } from '../support/worklogActions';
+
+test('sync status', async ({ company, openDevice }) => {
+  await company.createJob();
+  const page = await openDevice(company.user);
+  await pressButton(page, 'Synced');
+  await captureScreen(page, 'sync/synced');
+  await pressButton(page, 'Back');
+
+  await openJob(page);
+  await setOffline(page, true);
+  await editJob(page, { Item: 'Water heater, 50 gal' });
+  await logTime(page, { start: '09:00', end: '11:30', note: 'Drained tank' });
+  await addMaterial(page, { name: 'Copper pipe', quantity: '3', unit: 'm', price: '12.50' });
+  await pressButton(page, /^Offline – /);
+  await captureMainScreen(page, 'sync/pending');
+});
+
+test('needs attention', async ({ company, openDevice }) => {
+  await createJobs(company, 9);
+  const page = await openDevice(company.user);
+  await exceedLimitOffline(page, company);
+  await pressButton(page, /^Needs attention/);
+  await captureMainScreen(page, 'sync/needs-attention');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'sync/discard');
+});
