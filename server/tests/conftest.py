@@ -36,6 +36,13 @@ def database_url():
         yield url
 
 
+@pytest.fixture
+def empty_database_url():
+    """A second database, without tables."""
+    with open_temporary_database() as url:
+        yield url
+
+
 @pytest.fixture(scope="session")
 def session_factory(database_url):
     factory = create_session_factory(database_url)
@@ -95,3 +102,13 @@ def free_owner(factory):
 def other_owner(factory):
     """The owner of a second Pro workspace."""
     return factory.create_owner()
+
+
+@pytest.fixture
+def refusing_constraint(session):
+    """A constraint unknown to the server, which refuses a job whose issue is "refused"."""
+    session.execute(text("ALTER TABLE jobs ADD CONSTRAINT unforeseen CHECK (issue <> 'refused')"))
+    session.commit()
+    yield
+    session.execute(text("ALTER TABLE jobs DROP CONSTRAINT unforeseen"))
+    session.commit()

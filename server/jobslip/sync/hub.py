@@ -82,12 +82,18 @@ class _Channel:
         subscribers = list(self.subscribers)
         async with open_session(self._state) as session:
             page, user_ids = await run_in_threadpool(self._read_page_and_user_ids, session)
-            frame = page.serialize_frame() if page else None
-            for subscriber in subscribers:
-                if frame and subscriber.user_id in user_ids:
-                    subscriber.enqueue_frame(frame)
-                else:
-                    subscriber.messages.put_nowait(CloseCode.MEMBERSHIP_ENDED)
+            # Before the session closes, which takes a round trip and can fail.
+            self._deliver_page(page, subscribers, user_ids)
+
+    def _deliver_page(
+        self, page: Page | None, subscribers: list[Subscriber], user_ids: set[UUID]
+    ) -> None:
+        frame = page.serialize_frame() if page else None
+        for subscriber in subscribers:
+            if frame and subscriber.user_id in user_ids:
+                subscriber.enqueue_frame(frame)
+            else:
+                subscriber.messages.put_nowait(CloseCode.MEMBERSHIP_ENDED)
         if page:
             self._cursor = page.cursor
             if page.has_more:

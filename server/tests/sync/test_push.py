@@ -3,7 +3,7 @@ from datetime import datetime
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select, text, update
+from sqlalchemy import func, select, update
 
 from jobslip.enums import EntityName
 from jobslip.models import AppliedChange
@@ -148,16 +148,7 @@ def test_bad_changes_do_not_block_the_others(owner):
     assert {customer["name"] for customer in owner.pull_records("customer")} == {"Before", "After"}
 
 
-@pytest.fixture
-def _unforeseen_constraint(session):
-    session.execute(text("ALTER TABLE jobs ADD CONSTRAINT unforeseen CHECK (issue <> 'refused')"))
-    session.commit()
-    yield
-    session.execute(text("ALTER TABLE jobs DROP CONSTRAINT unforeseen"))
-    session.commit()
-
-
-@pytest.mark.usefixtures("_unforeseen_constraint")
+@pytest.mark.usefixtures("refusing_constraint")
 def test_change_that_the_database_refuses_is_rejected_alone_and_takes_no_number(owner):
     fields = owner.build_job_fields()
     changes = [build_change("job", fields | {"issue": issue}) for issue in ("a", "refused", "b")]
