@@ -46,20 +46,16 @@ export class MediaCache {
 
   /** Downloads the logo and the signatures that arrived since the last complete run. */
   async prefetchPrintedImages(): Promise<void> {
-    const { replica } = this.context;
-    const { cursor, mediaCursor, restoreGeneration } = replica.checkpoint.values;
-    if (this.isPrefetching || cursor === this.prefetchedCursor) return;
-    const images = this.listPrintedImages().filter((image) => image.version > mediaCursor);
+    const { checkpoint } = this.context.replica;
+    if (this.isPrefetching) return;
     this.isPrefetching = true;
-    const isComplete = await this.downloadImages(images);
-    this.isPrefetching = false;
-    if (!isComplete) return;
-    this.prefetchedCursor = cursor;
-    if (images.length === 0) return;
-    await replica.runExclusive(async () => {
-      if (replica.checkpoint.values.restoreGeneration !== restoreGeneration) return;
-      await replica.checkpoint.update({ mediaCursor: cursor });
-    });
+    try {
+      while (checkpoint.values.cursor !== this.prefetchedCursor) {
+        if (!(await this.prefetchUpToCursor())) break;
+      }
+    } finally {
+      this.isPrefetching = false;
+    }
   }
 
   /** Removes the history and the files that are older than `RETENTION_MS` and no longer needed. */
@@ -84,6 +80,23 @@ export class MediaCache {
       for (const fileId of fileIds) if (!neededIds.has(fileId)) await files.deleteFile(fileId);
       await replica.storage.removeValues(downloadKeys);
     });
+  }
+
+  /** Returns whether every download succeeded. */
+  private async prefetchUpToCursor(): Promise<boolean> {
+    const { replica } = this.context;
+    const { checkpoint } = replica;
+    const [{ cursor, mediaCursor, restoreGeneration }, allImages] = await replica.runExclusive(
+      async () => [checkpoint.values, this.listPrintedImages()] as const,
+    );
+    const images = allImages.filter((image) => image.version > mediaCursor);
+    if (!(await this.downloadImages(images))) return false;
+    this.prefetchedCursor = cursor;
+    await replica.runExclusive(async () => {
+      const isSameGeneration = checkpoint.values.restoreGeneration === restoreGeneration;
+      if (images.length > 0 && isSameGeneration) await checkpoint.update({ mediaCursor: cursor });
+    });
+    return true;
   }
 
   /** Returns the logo, then the signatures from newest to oldest. */

@@ -121,7 +121,7 @@ export class RecordView {
   }
 
   private computeRecords(previous: RecordMaps, keys: RecordKey[]): RecordMaps {
-    const changesById = groupItems(this.outbox.changes, (change) => change.id);
+    const changesById = groupItems(this.outbox.changes, ({ id, jobId }) => (jobId ? null : id));
     const keysByEntity = groupItems(keys, (key) => key.entity);
     const maps = ROOT_ENTITIES.map((entity) => {
       const table = this.repository.rootTables[entity];

@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { Checkpoint } from '@/services/storage/Checkpoint';
 import { RecordRepository } from '@/services/storage/RecordRepository';
 import type { ScopedStorage } from '@/services/storage/ScopedStorage';
@@ -32,6 +30,7 @@ export class Replica {
   readonly statusStore = createSyncStatusStore();
   private readonly queue = new SerialQueue();
   private readonly retainCountByJobId = new Map<string, number>();
+  private publishedChanges?: Outbox['changes'];
   private isClosed = false;
 
   constructor(
@@ -98,11 +97,12 @@ export class Replica {
   /** Updates the stores after the records `keys` changed in the repository or the outbox. */
   publish(keys: RecordKey[]): void {
     if (keys.length > 0) this.view.refresh(keys);
-    const changes = this.outbox.changes.filter((change) => !change.acknowledgement);
-    const unsentRecordIds = new Set(changes.map((change) => change.id));
-    if (!shallow(changes, this.outboxStore.getState().changes)) {
-      this.outboxStore.setState({ changes, unsentRecordIds });
+    if (this.outbox.changes !== this.publishedChanges) {
+      this.publishedChanges = this.outbox.changes;
+      const changes = this.outbox.changes.filter((change) => !change.acknowledgement);
+      this.outboxStore.setState({ changes, unsentRecordIds: new Set(changes.map(({ id }) => id)) });
     }
+    const { changes, unsentRecordIds } = this.outboxStore.getState();
     const { isFirstSyncComplete, lastSyncedAt } = this.checkpoint.values;
     const { workspace, currentMember } = this.view.store.getState();
     const isUsable = isFirstSyncComplete && workspace && currentMember;

@@ -119,9 +119,10 @@ async function waitUntilDrained(devices: SimulatedDevice[], ledger: Ledger, read
   }
 }
 
-async function discardRejectedChanges(device: SimulatedDevice) {
-  for (const { changeId } of assertions.listAttentionChanges(device)) {
-    await device.app.actions.discardChange(changeId);
+async function discardRejectedChanges(device: SimulatedDevice, ledger: Ledger) {
+  for (const change of assertions.listAttentionChanges(device)) {
+    ledger.discardedChanges.push(change);
+    await device.app.actions.discardChange(change.changeId);
   }
 }
 
@@ -142,7 +143,7 @@ export async function runSeed(server: TestServer, seed: number) {
     for (const device of devices) {
       // Without a connection, what the device shows after a launch comes from its storage alone.
       device.ports.connectivity.setValue(false);
-      await discardRejectedChanges(device);
+      await discardRejectedChanges(device, ledger);
       await assertions.assertDeviceEqualsServer(device, page);
       device.kill();
       await reviveDevice(device, ledger);
