@@ -8,11 +8,11 @@ interface ObjectSchema {
   properties: Record<string, object>;
 }
 
-function describeViolation(violations: ErrorObject[], value: unknown): string {
+function describeViolation(name: string, violations: ErrorObject[], value: unknown): string {
   const lengthViolation = violations.find(({ keyword }) => keyword === 'maxLength');
   if (lengthViolation) return `Use at most ${lengthViolation.params.limit} characters.`;
   if (String(value ?? '').trim() === '') return REQUIRED_MESSAGE;
-  if (violations.some(({ params }) => params.format === 'email')) {
+  if (name === 'email') {
     return 'Enter an e-mail like name@example.com.';
   }
   return 'This value isn’t allowed.';
@@ -28,7 +28,7 @@ export function getFieldErrors<Fields extends object>(
 ): Partial<Record<keyof Fields, string>> {
   const entries = Object.entries(fields).flatMap(([name, value]) => {
     const validate = getAjv().compile(schema.properties[name] ?? false);
-    return validate(value) ? [] : [[name, describeViolation(validate.errors ?? [], value)]];
+    return validate(value) ? [] : [[name, describeViolation(name, validate.errors ?? [], value)]];
   });
   return Object.fromEntries(entries);
 }

@@ -38,7 +38,7 @@ export function TabBar({
   return (
     <View>
       <RunningTimerBar />
-      <View testID="navigation-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => {
             const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};

@@ -15,7 +15,7 @@ interface AvatarProps {
 
 export function Avatar({ name, size = 38, isSquare = false }: AvatarProps): ReactElement {
   return (
-    <View aria-hidden testID="avatar" style={styles.avatar(size, isSquare)}>
+    <View aria-hidden style={styles.avatar(size, isSquare)}>
       <Text
         variant={size >= 48 ? 'heading' : size >= 36 ? 'label' : 'caption'}
         weight="bold"

@@ -16,7 +16,7 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [rightWidth, setRightWidth] = useState(0);
   return (
-    <View testID="navigation-bar" style={[styles.header, { paddingTop: insets.top }]}>
+    <View testID="header" style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.side}>{left}</View>
       <Text
         role="heading"

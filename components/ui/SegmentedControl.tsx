@@ -31,6 +31,7 @@ export function SegmentedControl<Value extends string>({
             weight="semibold"
             color={option.value === value ? 'onFill' : 'text'}
             numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
             isCentered
           >
             {option.title}

@@ -1,5 +1,3 @@
-import { TextInput } from 'react-native';
-
 import { createNativeHaptics } from '@/services/haptics/createNativeHaptics';
 import type { DeviceServices } from '@/services/Services';
 import { createDevicePorts } from '@/services/sync/createDevicePorts';
@@ -11,13 +9,12 @@ import { createFakeSharing } from './createFakeSharing';
 import { createFakeStorage } from './createFakeStorage';
 import { createFakeTokenStore } from './createFakeTokenStore';
 import { FakeDatePicker } from './FakeDatePicker';
+import { imitatePhone } from './imitatePhone';
 import { openFakeFileStore } from './openFakeFileStore';
 import { API_URL_KEY } from './storageKeys';
 
-// The bottom sheet's input calls this on blur, and react-native-web has only its older name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-
 export function createBrowserServices(apiUrl: string): DeviceServices {
+  imitatePhone();
   return {
     ...createDevicePorts(),
     apiUrl: localStorage.getItem(API_URL_KEY) ?? apiUrl,

@@ -30,7 +30,7 @@ export async function signIn(page: Page, { name, email }: User): Promise<void> {
   await getTextField(page, 'E-mail').fill(email);
   await getTextField(page, 'E-mail').press('Enter');
   await expect(signInButton).toHaveCount(0);
-  await expect(page.getByTestId('navigation-bar').first()).toBeVisible();
+  await expect(page.getByTestId('header').first()).toBeVisible();
 }
 
 export async function openTab(page: Page, name: Name): Promise<void> {

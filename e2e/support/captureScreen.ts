@@ -41,26 +41,30 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
 /** A browser has no text-size setting, so this scales text as far as a phone would at 200%. */
 function enlargeText(): () => void {
-  const textElements = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')];
-  const scalableElements = textElements
-    .filter((element) => !element.closest('[data-testid=avatar]'))
-    .map((element) => ({ element, ...pickFont(getComputedStyle(element)) }))
-    .filter(({ fontFamily }) => fontFamily.includes('Inter'));
-
-  function pickFont({ fontFamily, fontSize, lineHeight }: CSSStyleDeclaration) {
-    return { fontFamily, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+  /** react-native-web drops the scaling props, so they are read from the React tree. */
+  function getMaxScale(element: HTMLElement): number {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    for (; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
+      if (fiber.memoizedProps?.maxFontSizeMultiplier)
+        return fiber.memoizedProps.maxFontSizeMultiplier;
+    }
+    return 2;
   }
 
-  for (const { element, fontSize, lineHeight } of scalableElements) {
-    const scale = element.closest('[data-testid=navigation-bar]') ? 1.2 : 2;
-    element.style.fontSize = `${fontSize * scale}px`;
-    element.style.lineHeight = `${lineHeight * scale}px`;
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')].map(
+    (element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, originalStyle: element.style.cssText };
+    },
+  );
+  for (const { element, fontSize, lineHeight } of texts) {
+    const scale = getMaxScale(element);
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
   }
   return () => {
-    for (const { element } of scalableElements) {
-      element.style.fontSize = '';
-      element.style.lineHeight = '';
-    }
+    for (const { element, originalStyle } of texts) element.style.cssText = originalStyle;
   };
 }
 

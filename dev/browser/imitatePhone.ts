@@ -1,0 +1,25 @@
+import { TextInput } from 'react-native';
+
+/** Removes the differences between react-native-web and a phone that the app would run into. */
+export function imitatePhone(): void {
+  // The bottom sheet's input calls this on blur, and react-native-web has only its older name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // A browser scrolls even a clipped container to reveal a focused element.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
+        target.scrollTop = 0;
+      }
+    },
+    { capture: true },
+  );
+
+  const style = document.createElement('style');
+  style.textContent = `
+    #root { overflow: clip; }
+    div:has(> input[role=switch]) > div:nth-child(2) { background-color: white !important; }
+  `;
+  document.head.append(style);
+}
