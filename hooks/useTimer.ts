@@ -7,11 +7,13 @@ import { canChangeEntry } from '@/models/entryPermissions';
 import type { TimeEntry } from '@/models/records';
 import { calculateTimerEnd, createRunningSpan, LONG_ENTRY_MINUTES } from '@/models/timer';
 import { calculateMinutes } from '@/models/totals';
+import type { RecordWrite } from '@/services/sync/RecordWriter';
 
 import { useAction } from './useAction';
 import { useCurrentMember } from './useCurrentMember';
 import { useJobTitle } from './useJobTitle';
 import { useLabels } from './useLabels';
+import { useRecordReader } from './useRecordReader';
 import { useRecordWriter } from './useRecordWriter';
 import { useRunningTimer } from './useRunningTimer';
 import { useServices } from './useServices';
@@ -57,6 +59,7 @@ export function useTimer(memberId?: string): Timer {
   const timerMemberId = memberId ?? currentMember.id;
   const runningTimer = useRunningTimer(timerMemberId);
   const runningJobTitle = useJobTitle(runningTimer?.jobId);
+  const reader = useRecordReader();
   const writer = useRecordWriter();
   const { haptics } = useServices();
   const confirm = useConfirm();
@@ -73,32 +76,31 @@ export function useTimer(memberId?: string): Timer {
     return false;
   }
 
+  /** Returns false when another device stopped `entry` while the switch dialog was open. */
+  async function isStillRunning({ id, jobId }: TimeEntry): Promise<boolean> {
+    const { timeEntry: entries } = await reader.readJobRecords(jobId);
+    return entries.some((entry) => entry.id === id && entry.end === null);
+  }
+
   const startAction = useAction(async (jobId: string, { note, onSaved }: TimerOptions = {}) => {
     if (runningTimer && !(await confirmSwitch(runningTimer))) return;
     const now = new Date();
-    const fields = {
-      jobId,
-      memberId: timerMemberId,
-      note: note ?? null,
-      ...createRunningSpan(now),
-    };
-    const stoppedEntry = runningTimer && {
-      ...runningTimer,
-      end: calculateTimerEnd(runningTimer.start, now),
-    };
-    if (stoppedEntry) {
-      await writer.writeRecords([
-        {
-          action: 'update',
-          entity: 'timeEntry',
-          id: stoppedEntry.id,
-          fields: { end: stoppedEntry.end },
-        },
-        { action: 'create', entity: 'timeEntry', id: writer.createId(), fields },
-      ]);
-    } else {
-      await writer.createRecord('timeEntry', fields);
+    const fields = { jobId, memberId: timerMemberId, note, ...createRunningSpan(now) };
+    const writes: RecordWrite[] = [
+      { action: 'create', entity: 'timeEntry', id: writer.createId(), fields },
+    ];
+    let stoppedEntry: TimeEntry | undefined;
+    if (runningTimer && (await isStillRunning(runningTimer))) {
+      const end = calculateTimerEnd(runningTimer.start, now);
+      writes.unshift({
+        action: 'update',
+        entity: 'timeEntry',
+        id: runningTimer.id,
+        fields: { end },
+      });
+      stoppedEntry = { ...runningTimer, end };
     }
+    await writer.writeRecords(writes);
     haptics.playFeedback('impact');
     onSaved?.();
     if (stoppedEntry) await reportStop(stoppedEntry);

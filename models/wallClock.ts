@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { formatInstant } from './dateFormat';
+import { formatInstant, formatShortDate } from './dateFormat';
 import { type CalendarDate, type ClockTime, toCalendarDate, toClockTime, toInstant } from './dates';
 
 const MS_PER_MINUTE = 60_000;
@@ -41,11 +41,18 @@ export function isSkippedTime({ date, time }: WallClock): boolean {
   return toClockTime(toInstant(date, time)) !== time;
 }
 
-/** Returns "9:00 AM – 11:30 AM", with "(+1 day)" after a later day's end, or "Since 9:00 AM". */
-export function formatTimeRange(start: string, end: string | null, locale: string): string {
-  const startText = formatInstant(start, 'time', locale);
-  if (end === null) return `Since ${startText}`;
-  const range = `${startText} – ${formatInstant(end, 'time', locale)}`;
+/** Returns "Since 9:00 AM", or "Since Jan 8, 9:00 AM" for a `start` on another day than `today`. */
+export function formatOpenRange(start: string, today: CalendarDate, locale: string): string {
+  const { date } = toWallClock(start);
+  const time = formatInstant(start, 'time', locale);
+  return date === today
+    ? `Since ${time}`
+    : `Since ${formatShortDate(date, today, locale)}, ${time}`;
+}
+
+/** Returns "9:00 AM – 11:30 AM", with "(+1 day)" after an end on a later day. */
+export function formatTimeRange(start: string, end: string, locale: string): string {
+  const range = `${formatInstant(start, 'time', locale)} – ${formatInstant(end, 'time', locale)}`;
   const dayCount = differenceInCalendarDays(end, start);
   return dayCount === 0 ? range : `${range} (+${dayCount} ${dayCount === 1 ? 'day' : 'days'})`;
 }

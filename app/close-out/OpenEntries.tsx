@@ -8,14 +8,16 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useJobTitle } from '@/hooks/useJobTitle';
 import { useLocale } from '@/hooks/useLocale';
 import { useTimer } from '@/hooks/useTimer';
+import { useToday } from '@/hooks/useToday';
 import type { Trip } from '@/models/records';
-import { formatTimeRange } from '@/models/wallClock';
+import { formatOpenRange } from '@/models/wallClock';
 
 /** The current member's running timer and `openTrips`, which no total includes yet. */
 export function OpenEntries({ openTrips }: { openTrips: readonly Trip[] }): ReactElement | null {
   const { runningTimer, stopTimer } = useTimer();
   const jobTitle = useJobTitle(runningTimer?.jobId);
   const locale = useLocale();
+  const today = useToday();
   if (!runningTimer && openTrips.length === 0) return null;
   return (
     <>
@@ -26,7 +28,7 @@ export function OpenEntries({ openTrips }: { openTrips: readonly Trip[] }): Reac
             icon="stopwatch-outline"
             tone="success"
             title={jobTitle}
-            description={formatTimeRange(runningTimer.start, null, locale)}
+            description={formatOpenRange(runningTimer.start, today, locale)}
             trailing={
               <Button
                 title="Stop"

@@ -43,11 +43,11 @@ export function PinnedNote({ jobId }: { jobId: string }): ReactElement {
   return (
     <Card onPress={openSheet} style={[styles.card, pinnedText !== '' && styles.filledCard]}>
       <View style={styles.titleRow}>
-        <Icon name="bookmark" size={16} color={pinnedText ? 'warning' : 'primary'} />
-        <Text variant="label" color={pinnedText ? 'warning' : 'primary'} style={styles.title}>
+        <Icon name="bookmark" size={16} color="primary" />
+        <Text variant="label" color="primary" style={styles.title}>
           {title}
         </Text>
-        <Icon name="create-outline" size={18} color={pinnedText ? 'warning' : 'primary'} />
+        <Icon name="create-outline" size={18} color="primary" />
       </View>
       <Text color={pinnedText ? 'text' : 'secondary'}>{pinnedText || PROMPT}</Text>
     </Card>
@@ -56,7 +56,7 @@ export function PinnedNote({ jobId }: { jobId: string }): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   card: { gap: 6, marginBottom: theme.space.gap },
-  filledCard: { backgroundColor: theme.colors.warningTint },
+  filledCard: { backgroundColor: theme.colors.primaryTint },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
 }));

@@ -8,11 +8,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useJobTitle } from '@/hooks/useJobTitle';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecord } from '@/hooks/useRecord';
+import { useToday } from '@/hooks/useToday';
 import { formatDuration } from '@/models/numberFormat';
 import type { TimeEntry } from '@/models/records';
 import { joinDetails } from '@/models/text';
 import { calculateMinutes } from '@/models/totals';
-import { formatTimeRange } from '@/models/wallClock';
+import { formatOpenRange, formatTimeRange } from '@/models/wallClock';
 
 import { TimeEntrySheet } from './TimeEntrySheet';
 
@@ -24,10 +25,13 @@ interface TimeEntryRowProps {
 
 export function TimeEntryRow({ entry, showsJob }: TimeEntryRowProps): ReactElement {
   const locale = useLocale();
+  const today = useToday();
   const employeeName = useRecord('member', entry.memberId)?.name ?? '';
   const jobTitle = useJobTitle(showsJob ? entry.jobId : null);
   const openEntrySheet = useOpenEntrySheet();
-  const timeRange = formatTimeRange(entry.start, entry.end, locale);
+  const timeRange = entry.end
+    ? formatTimeRange(entry.start, entry.end, locale)
+    : formatOpenRange(entry.start, today, locale);
   return (
     <ListRow
       leading={<Avatar name={employeeName} />}

@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/FormSheet';
 import { FieldRow } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
 import { useLabels } from '@/hooks/useLabels';
+import { useRecord } from '@/hooks/useRecord';
 import type { TimeEntry } from '@/models/records';
 import { trimToNull } from '@/models/text';
 import { resolveTimeSpan } from '@/models/timeEntryForm';
@@ -25,6 +26,7 @@ export function TimeEntrySheet({ jobId, entry }: TimeEntrySheetProps): ReactElem
   const labels = useLabels();
   const form = useTimeEntryForm(jobId, entry);
   const { memberId, note } = form.values;
+  const employeeName = useRecord('member', memberId)?.name ?? labels.employee.singular;
   const isRunning = entry?.end === null;
 
   const footer = (
@@ -35,7 +37,9 @@ export function TimeEntrySheet({ jobId, entry }: TimeEntrySheetProps): ReactElem
       {entry && <DeleteEntryButton entity="timeEntry" id={entry.id} label={labels.time} />}
     </>
   );
-  const title = isRunning ? 'Running timer' : `${entry ? 'Edit' : 'Log'} ${labels.time.lower}`;
+  const title = isRunning
+    ? `${employeeName}’s timer`
+    : `${entry ? 'Edit' : 'Log'} ${labels.time.lower}`;
 
   return (
     <FormSheet title={title} form={form} footer={footer}>

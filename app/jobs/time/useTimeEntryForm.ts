@@ -29,6 +29,7 @@ export function useTimeEntryForm(jobId: string, entry?: TimeEntry): Form<TimeEnt
   useJobRecords(jobId);
 
   async function confirmDuration(span: TimeSpan): Promise<boolean> {
+    if (span.end === null) return true;
     const minutes = calculateMinutes(span);
     if (minutes <= LONG_ENTRY_MINUTES || (entry && minutes === calculateMinutes(entry)))
       return true;

@@ -100,7 +100,7 @@ export function TripFormSheet({
         <Text variant="detail" color="secondary">
           {trip
             ? 'Enter the end reading to finish.'
-            : 'Still on the road? Leave the end empty and finish later.'}
+            : 'Not there yet? Start now and finish on arrival.'}
         </Text>
       ) : (
         fields && <TripSummary fields={fields} />

@@ -7,11 +7,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useJobTitle } from '@/hooks/useJobTitle';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecord } from '@/hooks/useRecord';
+import { useToday } from '@/hooks/useToday';
 import { formatDistance, formatOdometer } from '@/models/numberFormat';
 import type { Trip } from '@/models/records';
 import { joinDetails } from '@/models/text';
 import { calculateDistance } from '@/models/totals';
-import { formatTimeRange } from '@/models/wallClock';
+import { formatOpenRange, formatTimeRange } from '@/models/wallClock';
 
 import { TripSheet } from './TripSheet';
 
@@ -28,13 +29,16 @@ function formatReadings({ startOdometer, endOdometer, unit }: Trip, locale: stri
 
 export function TripRow({ trip, showsJob }: TripRowProps): ReactElement {
   const locale = useLocale();
+  const today = useToday();
   const vehicleName = useRecord('vehicle', trip.vehicleId)?.name;
   const employeeName = useRecord('member', trip.memberId)?.name;
   const jobTitle = useJobTitle(showsJob ? trip.jobId : null);
   const openEntrySheet = useOpenEntrySheet();
   const distance = calculateDistance(trip);
   const vehicleAndEmployee = joinDetails(vehicleName, employeeName);
-  const timeRange = formatTimeRange(trip.startAt, trip.endAt, locale);
+  const timeRange = trip.endAt
+    ? formatTimeRange(trip.startAt, trip.endAt, locale)
+    : formatOpenRange(trip.startAt, today, locale);
   const detailLines = [timeRange, showsJob ? vehicleAndEmployee : formatReadings(trip, locale)];
   return (
     <ListRow

@@ -2,14 +2,13 @@ import { useState } from 'react';
 
 import { useCloseOverlay } from '@/components/ui/overlays';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
+import { useFindLastOdometer } from '@/hooks/useFindLastOdometer';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useLocale } from '@/hooks/useLocale';
-import { useRecordState } from '@/hooks/useOpenWorkspace';
 import { useRecordMap } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import type { CalendarDate } from '@/models/dates';
 import { pickEditedFields } from '@/models/formErrors';
-import { findLastOdometer } from '@/models/jobSummary';
 import type { DistanceUnit } from '@/models/numberFormat';
 import { formatDecimalInput } from '@/models/numberParser';
 import type { Trip } from '@/models/records';
@@ -43,7 +42,7 @@ export function useTripForm({ jobId, trip, initialVehicleId }: TripFormOptions):
   const currentMember = useCurrentMember();
   const locale = useLocale();
   const vehiclesById = useRecordMap('vehicle');
-  const summaries = useRecordState((state) => state.summaries);
+  const findLastOdometer = useFindLastOdometer();
   const writer = useRecordWriter();
   const closeOverlay = useCloseOverlay();
 
@@ -54,7 +53,7 @@ export function useTripForm({ jobId, trip, initialVehicleId }: TripFormOptions):
   }
 
   function formatLastReading(vehicleId: string): string {
-    const reading = findLastOdometer(summaries.values(), vehicleId);
+    const reading = findLastOdometer(vehicleId);
     return reading?.unit === getUnit(vehicleId) ? formatDecimalInput(reading.odometer, locale) : '';
   }
 
