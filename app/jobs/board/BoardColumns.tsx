@@ -21,10 +21,10 @@ export const BoardColumns = memo(function BoardColumns({ query }: { query: strin
   return (
     <>
       <ChipRow
-        options={columns.map(({ status, matchCount }) => ({
+        options={columns.map(({ status, jobs }) => ({
           value: status.id,
           title: status.name,
-          count: matchCount,
+          count: jobs.length,
         }))}
         value={columns[pager.selectedIndex]?.status.id ?? null}
         onChange={(statusId) =>
@@ -49,7 +49,7 @@ export const BoardColumns = memo(function BoardColumns({ query }: { query: strin
           <View key={column.status.id} style={[styles.column, { width: pager.columnWidth }]}>
             {!isSingleColumn && (
               <View style={styles.heading}>
-                <SectionHeading title={column.status.name} value={String(column.matchCount)} />
+                <SectionHeading title={column.status.name} value={String(column.jobs.length)} />
               </View>
             )}
             {pager.isOnScreen(index) && (

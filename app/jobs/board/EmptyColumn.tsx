@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLabels } from '@/hooks/useLabels';
+import type { BoardColumn } from '@/models/board/columns';
 import { formatCount } from '@/models/labels';
 import type { Status } from '@/models/records';
 
-import type { FilteredColumn } from './useBoardColumns';
 import { FILTER_TITLES, useBoardFilter } from './useBoardFilter';
 
 const MATCH_NOUN = { lower: 'match', lowerPlural: 'matches' };
 
 interface EmptyColumnProps {
   status: Status;
-  columns: readonly FilteredColumn[];
+  columns: readonly BoardColumn[];
   query: string;
   onSelectColumn: (index: number) => void;
 }
@@ -39,15 +39,15 @@ export function EmptyColumn({
     );
   }
 
-  if (columns.some((column) => column.matchCount > 0)) {
+  if (columns.some((column) => column.jobs.length > 0)) {
     return (
       <EmptyState icon="search-outline" title={`No match in ${status.name}`}>
         {columns.map(
           (column, index) =>
-            column.matchCount > 0 && (
+            column.jobs.length > 0 && (
               <Button
                 key={column.status.id}
-                title={`${formatCount(column.matchCount, MATCH_NOUN)} in ${column.status.name}`}
+                title={`${formatCount(column.jobs.length, MATCH_NOUN)} in ${column.status.name}`}
                 variant="tinted"
                 onPress={() => onSelectColumn(index)}
               />

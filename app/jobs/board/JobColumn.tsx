@@ -4,11 +4,10 @@ import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { JobCard } from '@/components/JobCard';
 import { List } from '@/components/ui/List';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
-import { sortColumnJobs } from '@/models/board/columns';
+import { type BoardColumn, sortColumnJobs } from '@/models/board/columns';
 import { rankExactNumberFirst } from '@/models/board/jobSearch';
 import type { Job } from '@/models/records';
 
-import type { FilteredColumn } from './useBoardColumns';
 import { useBoardFilter } from './useBoardFilter';
 
 const LIST_PADDING = { paddingTop: 2 };
@@ -17,20 +16,19 @@ const renderJob: ListRenderItem<Job> = ({ item }) => <JobCard job={item} />;
 const getJobKey = (job: Job) => job.id;
 
 interface JobColumnProps {
-  column: FilteredColumn;
+  column: BoardColumn;
   query: string;
   emptyState: ReactElement;
 }
 
 export function JobColumn({ column, query, emptyState }: JobColumnProps): ReactElement {
-  const { jobs, status, isMatch } = column;
+  const { jobs, status } = column;
   const refreshProps = useSyncRefresh();
   const { filter } = useBoardFilter();
   const listRef = useRef<FlashListRef<Job>>(null);
-  const sortedJobs = useMemo(() => sortColumnJobs(jobs, status.isClosed), [jobs, status.isClosed]);
-  const matchingJobs = useMemo(
-    () => rankExactNumberFirst(sortedJobs.filter(isMatch), query),
-    [sortedJobs, isMatch, query],
+  const sortedJobs = useMemo(
+    () => rankExactNumberFirst(sortColumnJobs(jobs, status.isClosed), query),
+    [jobs, status.isClosed, query],
   );
 
   useEffect(() => {
@@ -40,7 +38,7 @@ export function JobColumn({ column, query, emptyState }: JobColumnProps): ReactE
   return (
     <List
       ref={listRef}
-      data={matchingJobs}
+      data={sortedJobs}
       renderItem={renderJob}
       keyExtractor={getJobKey}
       ListEmptyComponent={emptyState}

@@ -9,17 +9,11 @@ import { type BoardColumn, groupJobsByStatus } from '@/models/board/columns';
 import { createFilterPredicate, type JobFilter } from '@/models/board/jobFilter';
 import { createSearchPredicate } from '@/models/board/jobSearch';
 import { getWeekRange } from '@/models/dates';
-import type { Job } from '@/models/records';
 
 import { useSearchIndexing } from './useSearchIndexing';
 
-export interface FilteredColumn extends BoardColumn {
-  /** Tests one of `jobs` against the filter and the search. */
-  isMatch: (job: Job) => boolean;
-  matchCount: number;
-}
-
-export function useBoardColumns(query: string, filter: JobFilter): FilteredColumn[] {
+/** Returns a column for each status, with the jobs that match `query` and `filter`. */
+export function useBoardColumns(query: string, filter: JobFilter): BoardColumn[] {
   const jobs = useRecords('job');
   const customersById = useRecordMap('customer');
   const statuses = useStatuses();
@@ -33,10 +27,9 @@ export function useBoardColumns(query: string, filter: JobFilter): FilteredColum
     const week = getWeekRange(today, firstWeekday);
     const matchesFilter = createFilterPredicate(filter, { memberId, today, week });
     const matchesSearch = createSearchPredicate(query, customersById);
-    return columns.map((column) => {
-      const isMatch = (job: Job) =>
-        matchesFilter(job, column.status.isClosed) && matchesSearch(job);
-      return { ...column, isMatch, matchCount: column.jobs.filter(isMatch).length };
-    });
+    return columns.map(({ status, jobs: statusJobs }) => ({
+      status,
+      jobs: statusJobs.filter((job) => matchesFilter(job, status.isClosed) && matchesSearch(job)),
+    }));
   }, [columns, customersById, filter, firstWeekday, memberId, query, today]);
 }
