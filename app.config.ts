@@ -3,6 +3,29 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.jobslip';
 const BRAND_COLOR = '#2e78b7';
 
+/** Libraries declare these for audio, overlays, remote push and launcher badges. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_APP_BADGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** Google's URL scheme is its iOS client ID with the parts in reverse order. */
 function getGoogleSignInPlugins(): [string, object][] {
   const clientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
@@ -32,10 +55,7 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: BRAND_COLOR,
       },
-      blockedPermissions: [
-        'android.permission.RECORD_AUDIO',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-      ],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
       // Mods run in reverse order, so this one comes before the plugin that it corrects.

@@ -22,14 +22,19 @@ export async function pressButton(page: Page, name: Name): Promise<void> {
   await getButton(page, name).click();
 }
 
-/** Signs in through the fake Google account chooser, and waits for the first screen after it. */
-export async function signIn(page: Page, { name, email }: User): Promise<void> {
+/** Signs in through the fake Google account chooser. */
+export async function submitSignIn(page: Page, { name, email }: User): Promise<void> {
   const signInButton = page.getByText('Sign in with Google');
   await signInButton.click();
   await getTextField(page, 'Name').fill(name);
   await getTextField(page, 'E-mail').fill(email);
   await getTextField(page, 'E-mail').press('Enter');
   await expect(signInButton).toHaveCount(0);
+}
+
+/** Signs in and waits for the board or Workspace Setup. */
+export async function signIn(page: Page, user: User): Promise<void> {
+  await submitSignIn(page, user);
   await expect(page.getByTestId('header').first()).toBeVisible();
 }
 
