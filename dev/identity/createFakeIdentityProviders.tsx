@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { useOpenOverlay } from '@/components/ui/overlays';
 import {
   createAppleNonce,
@@ -9,7 +10,7 @@ import {
   type TokenPair,
 } from '@/services/api/generated';
 import type { Client } from '@/services/api/generated/client';
-import { BrandButton } from '@/services/identity/BrandButton';
+import { AppleWebButton } from '@/services/identity/AppleWebButton';
 import type {
   IdentityProvider,
   IdentityProviders,
@@ -41,7 +42,16 @@ async function signInAs(client: Client, provider: Provider, login: Login): Promi
   return (await signInWithApple({ client, body, throwOnError: true })).data;
 }
 
-function createFakeProvider(provider: Provider, title: string): IdentityProvider {
+function FakeGoogleButton({ onPress }: ProviderButtonProps): ReactElement {
+  return (
+    <Button title="Sign in with Google" icon="logo-google" variant="tinted" onPress={onPress} />
+  );
+}
+
+function createFakeProvider(
+  provider: Provider,
+  ProviderButton: IdentityProvider['Button'],
+): IdentityProvider {
   let selectedLogin: Login | null = null;
 
   function selectLogin(login: Login, onSelected: () => void): void {
@@ -52,9 +62,7 @@ function createFakeProvider(provider: Provider, title: string): IdentityProvider
   function FakeProviderButton({ onPress }: ProviderButtonProps): ReactElement {
     const openOverlay = useOpenOverlay();
     const sheet = <LoginSheet onSelect={(login) => selectLogin(login, onPress)} />;
-    return (
-      <BrandButton title={title} logo={`logo-${provider}`} onPress={() => openOverlay(sheet)} />
-    );
+    return <ProviderButton onPress={() => openOverlay(sheet)} />;
   }
 
   return {
@@ -66,7 +74,7 @@ function createFakeProvider(provider: Provider, title: string): IdentityProvider
 /** Offers test logins, whose ID tokens the dev server's fake identity provider signs. */
 export function createFakeIdentityProviders(): IdentityProviders {
   return {
-    apple: createFakeProvider('apple', 'Sign in with Apple'),
-    google: createFakeProvider('google', 'Sign in with Google'),
+    apple: createFakeProvider('apple', AppleWebButton),
+    google: createFakeProvider('google', FakeGoogleButton),
   };
 }

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { Provider, TokenPair } from '@/services/api/generated';
 import type { Client } from '@/services/api/generated/client';
 
+export const PROVIDER_BUTTON_HEIGHT = 50;
+
 export interface ProviderButtonProps {
   onPress: () => void;
 }

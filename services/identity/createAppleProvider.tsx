@@ -13,8 +13,11 @@ import { useUnistyles } from 'react-native-unistyles';
 import { createAppleNonce, signInWithApple } from '@/services/api/generated';
 import { hasErrorCode } from '@/services/hasErrorCode';
 
-import { PROVIDER_BUTTON_HEIGHT } from './BrandButton';
-import type { IdentityProvider, ProviderButtonProps } from './IdentityProviders';
+import {
+  type IdentityProvider,
+  PROVIDER_BUTTON_HEIGHT,
+  type ProviderButtonProps,
+} from './IdentityProviders';
 
 function AppleButton({ onPress }: ProviderButtonProps): ReactElement {
   const { isDark, radius } = useUnistyles().theme;

@@ -3,7 +3,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { exchangeAppleCode, startAppleAuthorization } from '@/services/api/generated';
 
-import { BrandButton } from './BrandButton';
+import { AppleWebButton } from './AppleWebButton';
 import type { IdentityProvider } from './IdentityProviders';
 
 /** Returns the S256 challenge of RFC 7636: the unpadded base64url of the SHA-256 digest. */
@@ -17,9 +17,7 @@ async function createCodeChallenge(codeVerifier: string): Promise<string> {
 /** Sign in with Apple on Android, through the browser and the server's callback. */
 export function createAppleWebProvider(): IdentityProvider {
   return {
-    Button: ({ onPress }) => (
-      <BrandButton title="Sign in with Apple" logo="logo-apple" onPress={onPress} />
-    ),
+    Button: AppleWebButton,
     async signIn(client) {
       const codeVerifier = randomUUID() + randomUUID();
       const { data } = await startAppleAuthorization({

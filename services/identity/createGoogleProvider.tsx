@@ -4,8 +4,11 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { signInWithGoogle } from '@/services/api/generated';
 
-import { PROVIDER_BUTTON_HEIGHT } from './BrandButton';
-import type { IdentityProvider, ProviderButtonProps } from './IdentityProviders';
+import {
+  type IdentityProvider,
+  PROVIDER_BUTTON_HEIGHT,
+  type ProviderButtonProps,
+} from './IdentityProviders';
 
 export interface GoogleClientIds {
   /** The audience of the ID token. Without it, Google returns none. */

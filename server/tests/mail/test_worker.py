@@ -1,10 +1,14 @@
 """The real worker process, with a Redis of its own and a local SMTP server."""
 
+import json
 import os
 import subprocess
 import sys
 from contextlib import contextmanager
 
+from redis import Redis
+
+from jobslip.mail.broker import SEND_MAIL_TASK_NAME
 from tests.invites.requests import send_invite
 
 DELIVERY_TIMEOUT_SECONDS = 90
@@ -48,3 +52,11 @@ def test_worker_sends_mail_from_during_and_after_a_broker_outage(
     recipients = sorted(message["To"] for message in messages)
     assert recipients == ["after@northside.example", "during@northside.example"]
     assert mailbox.messages.empty()
+
+
+def test_invite_is_published_without_waiting_for_the_scan(owner, broker_socket_path):
+    with run_redis(broker_socket_path), Redis(unix_socket_path=str(broker_socket_path)) as redis:
+        send_invite(owner).raise_for_status()
+        [message] = redis.lrange("celery", 0, -1)
+
+    assert json.loads(message)["headers"]["task"] == SEND_MAIL_TASK_NAME

@@ -5,17 +5,10 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { FONT_FAMILIES } from '@/constants/theme';
 
-import type { ProviderButtonProps } from './IdentityProviders';
+import { PROVIDER_BUTTON_HEIGHT, type ProviderButtonProps } from './IdentityProviders';
 
-export const PROVIDER_BUTTON_HEIGHT = 50;
-
-interface BrandButtonProps extends ProviderButtonProps {
-  title: string;
-  logo: 'logo-apple' | 'logo-google';
-}
-
-/** A monochrome sign-in button, for a platform on which the provider has no native one. */
-export function BrandButton({ title, logo, onPress }: BrandButtonProps): ReactElement {
+/** Apple's monochrome button, drawn for the platforms on which it has no native view. */
+export function AppleWebButton({ onPress }: ProviderButtonProps): ReactElement {
   const { colors, isDark } = useUnistyles().theme;
   const [backgroundColor, color] = isDark ? [colors.paper, colors.ink] : [colors.ink, colors.paper];
   return (
@@ -24,8 +17,8 @@ export function BrandButton({ title, logo, onPress }: BrandButtonProps): ReactEl
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, { backgroundColor }, pressed && styles.pressed]}
     >
-      <Ionicons aria-hidden name={logo} size={20} color={color} />
-      <Text style={[styles.title, { color }]}>{title}</Text>
+      <Ionicons aria-hidden name="logo-apple" size={20} color={color} />
+      <Text style={[styles.title, { color }]}>Sign in with Apple</Text>
     </Pressable>
   );
 }
