@@ -10,6 +10,10 @@ export type Stroke = readonly Point[];
 const MIN_SIGNATURE_LENGTH = 24;
 const CROP_PADDING = 8;
 
+export function extendLastStroke(strokes: readonly Stroke[], point: Point): Stroke[] {
+  return [...strokes.slice(0, -1), [...(strokes.at(-1) ?? []), point]];
+}
+
 function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }

@@ -31,7 +31,7 @@ export function PhotoPage({
   onZoomChange,
 }: PhotoPageProps): ReactElement {
   const labels = useLabels();
-  const { uri, hasFailed, reload } = useMediaUri(address);
+  const { uri, isLoading, hasFailed, reload } = useMediaUri(address);
   const thumbnail = useMediaUri(address, 'thumbnail');
   const shownUri = uri ?? thumbnail.uri;
 
@@ -47,19 +47,18 @@ export function PhotoPage({
           />
         )}
       </ZoomableView>
-      {uri === null && (
-        <View pointerEvents="box-none" style={styles.status}>
-          {hasFailed ? (
-            <View style={styles.failure}>
-              <Icon name="cloud-offline-outline" size={28} />
-              <Text variant="detail" isCentered>
-                The full-size {labels.photo.lower} isn’t on this phone yet. It needs a connection.
-              </Text>
-              <Button title="Try again" variant="tinted" isCompact onPress={reload} />
-            </View>
-          ) : (
-            <Spinner size="large" color="paper" />
-          )}
+      {isLoading && (
+        <View pointerEvents="none" style={styles.spinner}>
+          <Spinner size="large" color="paper" />
+        </View>
+      )}
+      {hasFailed && (
+        <View style={styles.failure}>
+          <Icon name="cloud-offline-outline" />
+          <Text variant="detail" style={styles.message}>
+            The full-size {labels.photo.lower} needs a connection.
+          </Text>
+          <Button title="Try again" variant="plain" isCompact onPress={reload} />
         </View>
       )}
     </View>
@@ -67,21 +66,20 @@ export function PhotoPage({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  status: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  spinner: { position: 'absolute', top: '50%', alignSelf: 'center' },
   failure: {
+    position: 'absolute',
+    bottom: 4,
+    alignSelf: 'center',
+    flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.gap,
-    maxWidth: 280,
-    padding: 20,
+    width: '92%',
+    maxWidth: theme.maxContentWidth,
+    paddingLeft: theme.space.card,
+    paddingVertical: 6,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.surface,
   },
+  message: { flex: 1 },
 }));

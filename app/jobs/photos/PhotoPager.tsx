@@ -37,6 +37,7 @@ export function PhotoPager({
     <FlatList
       ref={listRef}
       data={photos}
+      tabIndex={0}
       horizontal
       pagingEnabled
       scrollEnabled={!isZoomed}

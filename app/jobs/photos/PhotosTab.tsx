@@ -30,7 +30,7 @@ export function PhotosTab({ jobId }: { jobId: string }): ReactElement {
     <EmptyState
       icon="images-outline"
       title={`No ${labels.photo.lowerPlural} yet`}
-      message="Show the work before and after. No signal is needed."
+      message="Show the work, before and after."
     />
   );
 

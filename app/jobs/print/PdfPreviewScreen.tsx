@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { JobRecordsGate } from '@/app/jobs/JobRecordsGate';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { BottomBar } from '@/components/BottomBar';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -37,39 +37,36 @@ export function PdfPreviewScreen({ route }: ScreenProps<'PdfPreview'>): ReactEle
 function TicketPreview({ job }: { job: Job }): ReactElement {
   const labels = useLabels();
   const locale = useLocale();
-  const insets = useSafeAreaInsets();
   const { PagePreview } = useServices().printer;
   const { signatureEnabled } = useWorkspace();
   const [includesSignature, setIncludesSignature] = useState(true);
   const { document, baseName, warnings } = useTicket(job, includesSignature);
 
   const bottomBar = document && (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View style={styles.column}>
-        {signatureEnabled && (
-          <View style={styles.option}>
-            <SwitchRow
-              title={`Include ${labels.signature.lower}`}
-              description={
-                job.signedAt
-                  ? `Signed ${formatInstant(job.signedAt, 'dateAndTime', locale)}`
-                  : 'Prints a line to sign on'
-              }
-              value={includesSignature}
-              onChange={setIncludesSignature}
-            />
-          </View>
-        )}
-        <TicketActions document={document} baseName={baseName} />
-      </View>
-    </View>
+    <BottomBar>
+      {signatureEnabled && (
+        <View style={styles.option}>
+          <SwitchRow
+            title={`Include ${labels.signature.lower}`}
+            description={
+              job.signedAt
+                ? `Signed ${formatInstant(job.signedAt, 'dateAndTime', locale)}`
+                : 'Prints a line to sign on'
+            }
+            value={includesSignature}
+            onChange={setIncludesSignature}
+          />
+        </View>
+      )}
+      <TicketActions document={document} baseName={baseName} />
+    </BottomBar>
   );
 
   return (
     <Screen title={TITLE} bottomBar={bottomBar}>
       <JobRecordsGate jobId={job.id}>
         {warnings.length > 0 && (
-          <View style={[styles.column, styles.warnings]}>
+          <View style={styles.warnings}>
             <Notice tone="warning" message={warnings.join(' ')} />
           </View>
         )}
@@ -84,17 +81,12 @@ function TicketPreview({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: {
-    borderTopWidth: 1,
-    borderTopColor: theme.colors.border,
-    backgroundColor: theme.colors.surface,
-  },
-  column: {
+  option: { marginVertical: -8, paddingHorizontal: 4 },
+  warnings: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: theme.maxContentWidth,
-    padding: theme.space.gutter,
+    paddingHorizontal: theme.space.gutter,
+    paddingTop: theme.space.gutter,
   },
-  option: { marginTop: -theme.space.gutter, paddingHorizontal: 4 },
-  warnings: { paddingBottom: 0 },
 }));

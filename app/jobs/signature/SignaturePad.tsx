@@ -1,10 +1,10 @@
-import { type Dispatch, type ReactElement, type Ref, type SetStateAction, useState } from 'react';
+import { type Dispatch, type ReactElement, type Ref, type SetStateAction, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/ui/Text';
-import { cropSignature, type Point, type Stroke } from '@/models/signature';
+import { cropSignature, extendLastStroke, type Stroke } from '@/models/signature';
 
 import { SignatureStrokes } from './SignatureStrokes';
 
@@ -25,28 +25,17 @@ export function SignaturePad({
   imageRef,
   accessibilityLabel,
 }: SignaturePadProps): ReactElement {
-  const [activeStroke, setActiveStroke] = useState<Stroke>([]);
-  const [gesture] = useState(() => {
-    let points: Point[] = [];
-    function addPoint({ x, y }: Point): void {
-      points = [...points, { x, y }];
-      setActiveStroke(points);
-    }
-    return Gesture.Pan()
-      .withTestId('signature')
-      .runOnJS(true)
-      .minDistance(0)
-      .maxPointers(1)
-      .shouldCancelWhenOutside(true)
-      .onBegin(addPoint)
-      .onUpdate(addPoint)
-      .onFinalize(() => {
-        const stroke = points;
-        points = [];
-        setActiveStroke(points);
-        if (stroke.length > 0) setStrokes((current) => [...current, stroke]);
-      });
-  });
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .minDistance(0)
+        .maxPointers(1)
+        .shouldCancelWhenOutside(true)
+        .onBegin(({ x, y }) => setStrokes((current) => [...current, [{ x, y }]]))
+        .onUpdate(({ x, y }) => setStrokes((current) => extendLastStroke(current, { x, y }))),
+    [setStrokes],
+  );
 
   return (
     <View style={styles.container}>
@@ -62,7 +51,7 @@ export function SignaturePad({
               Sign above the line
             </Text>
           </View>
-          <SignatureStrokes strokes={[...strokes, activeStroke]} />
+          <SignatureStrokes strokes={strokes} />
         </View>
       </GestureDetector>
     </View>
@@ -70,7 +59,7 @@ export function SignaturePad({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { flex: 1, minHeight: 160, maxHeight: 380 },
+  container: { flex: 1, minHeight: 160, maxHeight: 640 },
   image: {
     ...SIGNATURE_SIZE,
     position: 'absolute',
@@ -88,7 +77,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   baseline: {
     position: 'absolute',
-    top: '72%',
+    top: '62%',
     left: 20,
     right: 20,
     borderTopWidth: 1,
