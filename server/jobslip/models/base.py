@@ -16,9 +16,12 @@ from sqlalchemy import (
     MetaData,
     Text,
     func,
+    text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+VERSION_INDEX_PREDICATE = "version > 0"
 
 
 class Base(DeclarativeBase):
@@ -68,7 +71,12 @@ class WorkspaceRow(SyncedRow):
 
 
 def build_version_index() -> Index:
-    return Index(None, "workspace_id", "version")
+    """Index the rows for pulls, which must include `VERSION_INDEX_PREDICATE` to use it.
+
+    The predicate is true of every row. It hides the index from lookups by id, foreign key checks
+    included, which would scan the whole workspace through it while statistics are out of date.
+    """
+    return Index(None, "workspace_id", "version", postgresql_where=text(VERSION_INDEX_PREDICATE))
 
 
 def build_foreign_key(column_name: str, table_name: str) -> ForeignKeyConstraint:

@@ -32,7 +32,7 @@ class Job(WorkspaceRow):
     __table_args__ = (
         build_version_index(),
         UniqueConstraint("number", "workspace_id"),
-        Index(None, "customer_id"),
+        Index(None, "customer_id", "workspace_id"),
         build_foreign_key("customer_id", "customers"),
         build_foreign_key("status_id", "statuses"),
         build_foreign_key("assignee_id", "members"),
@@ -60,11 +60,16 @@ class Job(WorkspaceRow):
 class JobChild(WorkspaceRow):
     __abstract__ = True
 
-    job_id: Mapped[UUID] = mapped_column(index=True)
+    job_id: Mapped[UUID]
 
 
 def _build_child_arguments(*schema_items: SchemaItem) -> tuple[SchemaItem, ...]:
-    return (build_version_index(), build_foreign_key("job_id", "jobs"), *schema_items)
+    return (
+        build_version_index(),
+        build_foreign_key("job_id", "jobs"),
+        Index(None, "job_id", "workspace_id"),
+        *schema_items,
+    )
 
 
 class Task(JobChild):

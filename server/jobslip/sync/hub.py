@@ -82,7 +82,7 @@ class _Channel:
         subscribers = list(self.subscribers)
         async with open_session(self._state) as session:
             page, user_ids = await run_in_threadpool(self._read_page_and_user_ids, session)
-            # Before the session closes, which takes a round trip and can fail.
+            # Inside the block, because closing the session can fail.
             self._deliver_page(page, subscribers, user_ids)
 
     def _deliver_page(
@@ -105,7 +105,9 @@ class _Channel:
         except ApiError:
             return None, set()  # The workspace does not exist.
         # Read after the page, so that no row written after a removal reaches the removed member.
-        return page, set(session.scalars(_SELECT_USER_IDS, {"id": self._workspace_id}))
+        user_ids = set(session.scalars(_SELECT_USER_IDS, {"id": self._workspace_id}))
+        session.commit()  # A rollback would make psycopg discard its prepared statements.
+        return page, user_ids
 
 
 class StreamHub:

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from jobslip.clock import get_unix_ms
 from jobslip.errors import ApiError, ErrorCode
+from jobslip.models.base import VERSION_INDEX_PREDICATE
 from jobslip.sync.entities import ENTITIES, Entity
 from jobslip.sync.row_store import get_table, get_workspace_column
 
@@ -96,7 +97,10 @@ def _build_column_sql(column: Column[Any]) -> str:
 def _build_source_sql(entity: Entity) -> str:
     workspace_column = get_workspace_column(entity.model).name
     table_name = entity.model.__tablename__
-    return f"FROM {table_name} WHERE {workspace_column} = :workspace_id AND version > :since"
+    return f"""
+        FROM {table_name}
+        WHERE {workspace_column} = :workspace_id AND version > :since AND {VERSION_INDEX_PREDICATE}
+    """
 
 
 def _build_changes_sql(name: str, entity: Entity) -> str:

@@ -36,6 +36,7 @@ def pull_changes(
     """Return the rows with `since < version <= cursor`, deleted ones included."""
     _require_own_workspace(caller, workspace_id)
     page = read_page(session, workspace_id=workspace_id, since=since)
+    session.commit()  # A rollback would make psycopg discard its prepared statements.
     return Response(
         page.serialize_response(),
         media_type="application/json",

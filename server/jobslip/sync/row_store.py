@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, Column, Select, Table, TextClause, Uuid, any_, bindparam, select, text
+from sqlalchemy import Column, Table, TextClause, text
 from sqlalchemy.orm import Session
 
 from jobslip.models import Base
@@ -42,7 +42,7 @@ class RowStore:
         missing_ids = [id for id in ids if id not in rows]
         if not missing_ids:
             return
-        parameters = {"workspace_id": self.lock.workspace.id, "ids": missing_ids}
+        parameters = {"workspace_id": self.lock.workspace.id, "ids": to_json(missing_ids).decode()}
         result = self.lock.session.execute(_build_select(model), parameters)
         rows.update(dict.fromkeys(missing_ids))
         rows.update((row.id, row._asdict()) for row in result)
@@ -83,12 +83,15 @@ def _get_dependency_index(model: Model) -> int:
 
 
 @cache
-def _build_select(model: Model) -> Select[Any]:
-    table = get_table(model)
-    return select(table).where(
-        get_workspace_column(model) == bindparam("workspace_id"),
-        table.columns.id == any_(bindparam("ids", type_=ARRAY(Uuid))),
-    )
+def _build_select(model: Model) -> TextClause:
+    """Look up each id alone. With `id = ANY(...)`, the planner may scan the whole workspace."""
+    return text(f"""
+        SELECT stored.* FROM json_array_elements_text(CAST(:ids AS json)) AS ids, LATERAL (
+            SELECT * FROM {model.__tablename__}
+            WHERE {get_workspace_column(model).name} = :workspace_id AND id = ids.value::uuid
+            LIMIT 1
+        ) AS stored
+    """)
 
 
 @cache

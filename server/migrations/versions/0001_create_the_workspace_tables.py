@@ -132,6 +132,7 @@ def upgrade() -> None:
         "customers",
         ["workspace_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "labels",
@@ -188,7 +189,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", "key", name=op.f("uq_labels_workspace_id_key")),
     )
     op.create_index(
-        op.f("ix_labels_workspace_id_version"), "labels", ["workspace_id", "version"], unique=False
+        op.f("ix_labels_workspace_id_version"),
+        "labels",
+        ["workspace_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "media_files",
@@ -270,6 +275,7 @@ def upgrade() -> None:
         "members",
         ["workspace_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_index(
         "uq_members_active_user_id",
@@ -312,6 +318,7 @@ def upgrade() -> None:
         "statuses",
         ["workspace_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "vehicles",
@@ -349,6 +356,7 @@ def upgrade() -> None:
         "vehicles",
         ["workspace_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "jobs",
@@ -415,9 +423,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_jobs")),
         sa.UniqueConstraint("number", "workspace_id", name=op.f("uq_jobs_number_workspace_id")),
     )
-    op.create_index(op.f("ix_jobs_customer_id"), "jobs", ["customer_id"], unique=False)
     op.create_index(
-        op.f("ix_jobs_workspace_id_version"), "jobs", ["workspace_id", "version"], unique=False
+        op.f("ix_jobs_customer_id_workspace_id"),
+        "jobs",
+        ["customer_id", "workspace_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_workspace_id_version"),
+        "jobs",
+        ["workspace_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "material_lines",
@@ -464,12 +481,18 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_material_lines")),
     )
-    op.create_index(op.f("ix_material_lines_job_id"), "material_lines", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_material_lines_job_id_workspace_id"),
+        "material_lines",
+        ["job_id", "workspace_id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_material_lines_workspace_id_version"),
         "material_lines",
         ["workspace_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "notes",
@@ -511,9 +534,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_notes")),
     )
-    op.create_index(op.f("ix_notes_job_id"), "notes", ["job_id"], unique=False)
     op.create_index(
-        op.f("ix_notes_workspace_id_version"), "notes", ["workspace_id", "version"], unique=False
+        op.f("ix_notes_job_id_workspace_id"), "notes", ["job_id", "workspace_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notes_workspace_id_version"),
+        "notes",
+        ["workspace_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "photos",
@@ -555,9 +584,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_photos")),
     )
-    op.create_index(op.f("ix_photos_job_id"), "photos", ["job_id"], unique=False)
     op.create_index(
-        op.f("ix_photos_workspace_id_version"), "photos", ["workspace_id", "version"], unique=False
+        op.f("ix_photos_job_id_workspace_id"), "photos", ["job_id", "workspace_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_photos_workspace_id_version"),
+        "photos",
+        ["workspace_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "tasks",
@@ -594,9 +629,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_tasks")),
     )
-    op.create_index(op.f("ix_tasks_job_id"), "tasks", ["job_id"], unique=False)
     op.create_index(
-        op.f("ix_tasks_workspace_id_version"), "tasks", ["workspace_id", "version"], unique=False
+        op.f("ix_tasks_job_id_workspace_id"), "tasks", ["job_id", "workspace_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_workspace_id_version"),
+        "tasks",
+        ["workspace_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "time_entries",
@@ -648,7 +689,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_time_entries")),
     )
-    op.create_index(op.f("ix_time_entries_job_id"), "time_entries", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_time_entries_job_id_workspace_id"),
+        "time_entries",
+        ["job_id", "workspace_id"],
+        unique=False,
+    )
     op.create_index(
         "ix_time_entries_running",
         "time_entries",
@@ -661,6 +707,7 @@ def upgrade() -> None:
         "time_entries",
         ["workspace_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
     op.create_table(
         "trips",
@@ -722,15 +769,21 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_trips")),
     )
-    op.create_index(op.f("ix_trips_job_id"), "trips", ["job_id"], unique=False)
     op.create_index(
-        op.f("ix_trips_workspace_id_version"), "trips", ["workspace_id", "version"], unique=False
+        op.f("ix_trips_job_id_workspace_id"), "trips", ["job_id", "workspace_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trips_workspace_id_version"),
+        "trips",
+        ["workspace_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version > 0"),
     )
 
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_trips_workspace_id_version"), table_name="trips")
-    op.drop_index(op.f("ix_trips_job_id"), table_name="trips")
+    op.drop_index(op.f("ix_trips_job_id_workspace_id"), table_name="trips")
     op.drop_table("trips")
     op.drop_index(op.f("ix_time_entries_workspace_id_version"), table_name="time_entries")
     op.drop_index(
@@ -738,22 +791,22 @@ def downgrade() -> None:
         table_name="time_entries",
         postgresql_where=sa.text('"end" IS NULL AND deleted_at IS NULL'),
     )
-    op.drop_index(op.f("ix_time_entries_job_id"), table_name="time_entries")
+    op.drop_index(op.f("ix_time_entries_job_id_workspace_id"), table_name="time_entries")
     op.drop_table("time_entries")
     op.drop_index(op.f("ix_tasks_workspace_id_version"), table_name="tasks")
-    op.drop_index(op.f("ix_tasks_job_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_job_id_workspace_id"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_photos_workspace_id_version"), table_name="photos")
-    op.drop_index(op.f("ix_photos_job_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_job_id_workspace_id"), table_name="photos")
     op.drop_table("photos")
     op.drop_index(op.f("ix_notes_workspace_id_version"), table_name="notes")
-    op.drop_index(op.f("ix_notes_job_id"), table_name="notes")
+    op.drop_index(op.f("ix_notes_job_id_workspace_id"), table_name="notes")
     op.drop_table("notes")
     op.drop_index(op.f("ix_material_lines_workspace_id_version"), table_name="material_lines")
-    op.drop_index(op.f("ix_material_lines_job_id"), table_name="material_lines")
+    op.drop_index(op.f("ix_material_lines_job_id_workspace_id"), table_name="material_lines")
     op.drop_table("material_lines")
     op.drop_index(op.f("ix_jobs_workspace_id_version"), table_name="jobs")
-    op.drop_index(op.f("ix_jobs_customer_id"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_customer_id_workspace_id"), table_name="jobs")
     op.drop_table("jobs")
     op.drop_index(op.f("ix_vehicles_workspace_id_version"), table_name="vehicles")
     op.drop_table("vehicles")
