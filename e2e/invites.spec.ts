@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
 import {
-  addMember,
+  ACCESS_ENDED_TITLE,
   expectJobBoard,
   fillNewEmployee,
   getTeamCard,
   joinWithCode,
+  openRemovedMemberDevice,
   readInviteCode,
   selectEmployeeAction,
 } from './support/accountActions';
@@ -22,8 +23,6 @@ import { createUser } from './support/api';
 import { expect, test } from './support/fixtures';
 import { upgradeToPro } from './support/settingsActions';
 import { logTime, saveSheet } from './support/worklogActions';
-
-const ACCESS_ENDED_TITLE = 'You’re no longer part of Morgan Heating';
 
 test('an invitee joins and logs time, then loses access while the entry stays attributed', async ({
   company,
@@ -131,40 +130,25 @@ test('an invite says that it needs a connection and keeps what was typed', async
   await expect(getTextField(page, 'Name')).toHaveValue('Lee Park');
 });
 
-test.describe('a member who is removed with an unsent entry', () => {
-  test.use({
-    page: async ({ company, openDevice }, provide) => {
-      await company.createJob();
-      const member = await addMember(company);
-      const page = await openDevice(member.user);
-      await openJob(page);
-      await setOffline(page, true);
-      await logTime(page, { start: '09:00', end: '11:30', note: 'Drained tank' });
-      await company.saveRecord('member', { active: false }, member.memberId);
-      await setOffline(page, false);
-      await expect(getText(page, ACCESS_ENDED_TITLE)).toBeVisible();
-      await provide(page);
-    },
-  });
+test('a removed member can share an unsent entry', async ({ company, openDevice }) => {
+  const { page } = await openRemovedMemberDevice(company, openDevice);
 
-  test('can share it', async ({ page }) => {
-    const download = page.waitForEvent('download');
-    await pressButton(page, 'Share unsent entries');
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share unsent entries');
 
-    const text = await readFile(await (await download).path(), 'utf8');
-    for (const part of ['Lee Park', 'Alder Street Bakery', '11:30', 'Drained tank']) {
-      expect(text).toContain(part);
-    }
-  });
+  const text = await readFile(await (await download).path(), 'utf8');
+  for (const part of ['Lee Park', 'Alder Street Bakery', '11:30', 'Drained tank']) {
+    expect(text).toContain(part);
+  }
+});
 
-  test('sends it after being reactivated', async ({ company, page }) => {
-    const { member: members } = await company.pullRecords();
-    await company.saveRecord('member', { active: true }, members.find(({ active }) => !active)?.id);
+test('a reactivated member’s unsent entry goes through', async ({ company, openDevice }) => {
+  const { page, memberId } = await openRemovedMemberDevice(company, openDevice);
+  await company.saveRecord('member', { active: true }, memberId);
 
-    await pressButton(page, 'Check again');
+  await pressButton(page, 'Check again');
 
-    await expect
-      .poll(async () => (await company.pullRecords()).timeEntry)
-      .toMatchObject([{ note: 'Drained tank' }]);
-  });
+  await expect
+    .poll(async () => (await company.pullRecords()).timeEntry)
+    .toMatchObject([{ note: 'Drained tank' }]);
 });

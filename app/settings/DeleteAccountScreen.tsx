@@ -60,13 +60,13 @@ function OwnerDeletion(): ReactElement {
         <ListRow
           icon="people-outline"
           title="Your team loses access"
-          description="Everyone is shut out at once, on every phone."
+          description="Each phone is locked out as soon as it connects."
         />
         {plan !== 'free' && (
           <ListRow
             icon="card-outline"
             title="Billing doesn’t stop by itself"
-            description="Cancel your subscription where you bought it."
+            description="Cancel your plan where you bought it."
           />
         )}
       </RowGroup>

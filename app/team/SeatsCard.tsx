@@ -8,22 +8,21 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useLabels } from '@/hooks/useLabels';
+import { describeLimit } from '@/models/plans';
 
 import { useSeats } from './useSeats';
 
 export function SeatsCard(): ReactElement {
-  const { usedSeatCount, seatLimit, isAtLimit, isFreePlan, openSubscription } = useSeats();
-  const { employee } = useLabels();
+  const { usage, isAtLimit, isFreePlan, openSubscription } = useSeats();
+  const { seatCount, seatLimit } = usage;
+  const labels = useLabels();
   const needsSeats = useIsOwner() && isAtLimit;
-  const advice = isFreePlan
-    ? `Adding ${employee.lowerPlural} needs the Pro plan.`
-    : 'All seats are taken. Remove someone, or ask for a custom plan.';
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <Text weight="semibold">
-          {usedSeatCount} of {seatLimit} {seatLimit === 1 ? 'seat' : 'seats'}
+          {seatCount} of {seatLimit} {seatLimit === 1 ? 'seat' : 'seats'}
         </Text>
         {needsSeats && (
           <Button
@@ -34,10 +33,10 @@ export function SeatsCard(): ReactElement {
           />
         )}
       </View>
-      <ProgressBar fraction={usedSeatCount / seatLimit} accessibilityLabel="Seats used" />
+      <ProgressBar fraction={seatCount / seatLimit} accessibilityLabel="Seats used" />
       {needsSeats && (
         <Text variant="detail" color="secondary">
-          {advice}
+          {describeLimit('seatLimit', usage, labels)}
         </Text>
       )}
     </Card>

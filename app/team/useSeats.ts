@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useRecords } from '@/hooks/useRecords';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { countUsedSeats } from '@/models/team';
+import { usePlanUsage } from '@/app/subscription/usePlanUsage';
+import type { PlanUsage } from '@/models/plans';
 
 interface Seats {
-  usedSeatCount: number;
-  seatLimit: number;
+  usage: PlanUsage;
   isAtLimit: boolean;
   isFreePlan: boolean;
   openSubscription: () => void;
@@ -14,13 +12,11 @@ interface Seats {
 
 export function useSeats(): Seats {
   const navigation = useNavigation();
-  const { plan, seatLimit } = useWorkspace();
-  const usedSeatCount = countUsedSeats(useRecords('member'));
+  const usage = usePlanUsage();
   return {
-    usedSeatCount,
-    seatLimit,
-    isAtLimit: usedSeatCount >= seatLimit,
-    isFreePlan: plan === 'free',
+    usage,
+    isAtLimit: usage.seatCount >= usage.seatLimit,
+    isFreePlan: usage.plan === 'free',
     openSubscription: () => navigation.navigate('Subscription', { reason: 'seatLimit' }),
   };
 }

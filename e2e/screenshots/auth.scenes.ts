@@ -1,19 +1,11 @@
-import { addMember, joinWithCode } from '../support/accountActions';
-import {
-  getButton,
-  getText,
-  getTextField,
-  openJob,
-  pressButton,
-  setOffline,
-} from '../support/actions';
+import { joinWithCode, openRemovedMemberDevice } from '../support/accountActions';
+import { getButton, getText, getTextField, pressButton, setOffline } from '../support/actions';
 import { createUser, DEMO_USERS } from '../support/api';
 import { captureMainScreen, captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { renderLogo } from '../support/sampleImages';
 import { openSetting } from '../support/settingsActions';
 import { supplyImages } from '../support/ticketActions';
-import { addMaterial, logTime } from '../support/worklogActions';
 
 test('sign-in', async ({ openDevice }) => {
   const page = await openDevice();
@@ -57,16 +49,7 @@ test('pending invite', async ({ company, openDevice }) => {
 });
 
 test('membership ended', async ({ company, openDevice }) => {
-  await company.createJob();
-  const member = await addMember(company);
-  const page = await openDevice(member.user);
-  await openJob(page);
-  await setOffline(page, true);
-  await logTime(page, { start: '09:00', end: '11:30', note: 'Drained tank' });
-  await addMaterial(page, { name: 'Anode rod', quantity: '1', price: '32.50' });
-  await company.saveRecord('member', { active: false }, member.memberId);
-  await setOffline(page, false);
-  await expect(getButton(page, 'Share unsent entries')).toBeVisible();
+  const { page } = await openRemovedMemberDevice(company, openDevice);
   await captureMainScreen(page, 'auth/membership-ended');
 });
 

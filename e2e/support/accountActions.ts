@@ -2,8 +2,11 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { TestServer } from '@/test/startServer';
 
-import { getTextField, openTab, pressButton } from './actions';
+import { getText, getTextField, openJob, openTab, pressButton, setOffline } from './actions';
 import { Company, createUser, fetchTokens, sendRequest, type User } from './api';
+import { logTime } from './worklogActions';
+
+export const ACCESS_ENDED_TITLE = 'You’re no longer part of Morgan Heating';
 
 export async function expectJobBoard(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: 'Jobs', exact: true })).toBeVisible();
@@ -28,6 +31,23 @@ export async function addMember(company: Company, name = 'Lee Park'): Promise<Co
   const { accessToken } = await fetchTokens(server, user);
   await sendRequest(server, '/invites/accept', { body: { inviteId: invite.id }, accessToken });
   return Company.open(server, user);
+}
+
+/** Returns the device of a member who logged time offline and was removed before reconnecting. */
+export async function openRemovedMemberDevice(
+  company: Company,
+  openDevice: (user: User) => Promise<Page>,
+): Promise<{ page: Page; memberId: string }> {
+  await company.createJob();
+  const { user, memberId } = await addMember(company);
+  const page = await openDevice(user);
+  await openJob(page);
+  await setOffline(page, true);
+  await logTime(page, { start: '09:00', end: '11:30', note: 'Drained tank' });
+  await company.saveRecord('member', { active: false }, memberId);
+  await setOffline(page, false);
+  await expect(getText(page, ACCESS_ENDED_TITLE)).toBeVisible();
+  return { page, memberId };
 }
 
 /** An owner's card of an employee or vehicle on the Team tab. */

@@ -1,4 +1,3 @@
-import socket
 from email import message_from_bytes, policy
 from queue import Queue
 
@@ -7,11 +6,7 @@ from aiosmtpd.controller import Controller
 
 from jobslip.mail.broker import CeleryMailer
 from jobslip.mail.settings import BrokerSettings, SmtpSettings
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+from tests.support.network import find_free_port
 
 
 class FakeMailbox:
