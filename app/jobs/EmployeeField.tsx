@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { SelectField } from '@/components/ui/SelectField';
 import { useLabels } from '@/hooks/useLabels';
+import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
+import { sortByName } from '@/models/team';
 
 interface EmployeeFieldProps {
   value: string;
@@ -22,10 +24,9 @@ export function EmployeeField({
   savedMemberId,
 }: EmployeeFieldProps): ReactElement {
   const labels = useLabels();
-  const options = useRecords('member')
-    .filter((member) => member.active || member.id === savedMemberId)
-    .map((member) => ({ value: member.id, title: member.name }))
-    .sort((first, second) => first.title.localeCompare(second.title));
+  const locale = useLocale();
+  const members = useRecords('member').filter(({ id, active }) => active || id === savedMemberId);
+  const options = sortByName(members, locale).map(({ id, name }) => ({ value: id, title: name }));
   return (
     <SelectField
       label={label ?? labels.employee.singular}

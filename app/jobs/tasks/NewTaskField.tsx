@@ -66,7 +66,7 @@ export function NewTaskField({ jobId, tasks }: NewTaskFieldProps): ReactElement 
           value={text}
           onChangeText={setText}
           returnKeyType="next"
-          submitBehavior="submit"
+          blurOnSubmit={false}
           onSubmitEditing={addTask}
         />
         <IconButton
