@@ -1,6 +1,6 @@
 import type { ImportReport } from '@/services/api/generated';
 
-import type { Labels } from './labels';
+import { formatCount, type Labels } from './labels';
 import { joinDetails } from './text';
 
 export type ImportOutcome = 'new' | 'duplicate' | 'skipped';
@@ -47,11 +47,22 @@ export function groupImportRows(
       totalCount: report.skippedCount,
       rows: report.skippedRows.map(({ rowNumber, name, reason }) => ({
         rowNumber,
-        title: name ?? 'No name',
+        title: name ?? 'Unnamed',
         lines: [reason],
       })),
     },
   };
+}
+
+/** Returns "3 new · 1 duplicate · 2 skipped", without the counts of problems that are zero. */
+export function describeImportCounts(report: ImportReport): string {
+  const { newCount, duplicateCount, skippedCount } = report;
+  return joinDetails(
+    `${newCount} new`,
+    duplicateCount > 0 &&
+      formatCount(duplicateCount, { lower: 'duplicate', lowerPlural: 'duplicates' }),
+    skippedCount > 0 && `${skippedCount} skipped`,
+  );
 }
 
 /** Returns the outcome to list first: the skipped rows when they are what is left to act on. */

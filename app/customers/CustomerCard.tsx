@@ -24,7 +24,8 @@ export const CustomerCard = memo(function CustomerCard({
 }: CustomerCardProps): ReactElement {
   const navigation = useNavigation();
   const labels = useLabels();
-  const details = joinDetails(customer.phone, getFirstLine(customer.address)) || customer.email;
+  const [street] = getFirstLine(customer.address).split(',');
+  const details = joinDetails(customer.phone, street) || customer.email;
   const jobCountText = jobCount > 0 && formatCount(jobCount, labels.job);
 
   return (

@@ -41,10 +41,14 @@ export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>): 
     return (
       <Screen title={labels.customer.singular}>
         <ScrollContent>
-          <EmptyState icon="trash-outline" title={`This ${labels.customer.lower} was deleted`}>
+          <EmptyState
+            icon="trash-outline"
+            title={`This ${labels.customer.lower} was deleted`}
+            message={customer?.name}
+          >
             {customer && (
               <Button
-                title={`Restore ${customer.name}`}
+                title="Restore"
                 variant="tinted"
                 onPress={() => runAction(() => writer.restoreRecord('customer', customerId))}
               />

@@ -4,7 +4,7 @@ import { importCustomers } from '@/services/api/generated/sdk.gen';
 import type { ImportMode, ImportReport } from '@/services/api/generated/types.gen';
 import type { PickedDocument } from '@/services/sharing/Sharing';
 
-export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 const IMPORT_TIMEOUT_MS = 120_000;
 
 export async function uploadCustomerFile(

@@ -6,10 +6,10 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { useLabels } from '@/hooks/useLabels';
-import type { CustomerField, ImportColumn } from '@/services/api/generated';
+import type { CustomerField, ImportReport } from '@/services/api/generated';
 
 /** Which columns of the file fill each field, and which are left out. */
-export function ImportColumns({ columns }: { columns: ImportColumn[] }): ReactElement {
+export function ImportColumns({ report }: { report: ImportReport }): ReactElement {
   const labels = useLabels();
   const fieldTitles: [CustomerField | null, string][] = [
     ['name', 'Name'],
@@ -22,10 +22,10 @@ export function ImportColumns({ columns }: { columns: ImportColumn[] }): ReactEl
 
   return (
     <>
-      <SectionHeading title="Columns" />
+      <SectionHeading title="Columns" value={`From row ${report.headerRowNumber}`} />
       <RowGroup>
         {fieldTitles.map(([field, title]) => {
-          const headings = columns
+          const headings = report.columns
             .filter((column) => column.field === field)
             .map(({ heading }) => heading);
           if (field === null && headings.length === 0) return null;
@@ -57,5 +57,5 @@ export function ImportColumns({ columns }: { columns: ImportColumn[] }): ReactEl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, paddingVertical: 9 },
   title: { flex: 1 },
-  headings: { flex: 2.4 },
+  headings: { flex: 2 },
 });

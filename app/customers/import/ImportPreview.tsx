@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { describeImportCounts } from '@/models/customerImport';
 import type { ImportReport } from '@/services/api/generated';
 
 import { ImportColumns } from './ImportColumns';
@@ -18,11 +19,9 @@ interface ImportPreviewProps {
 export function ImportPreview({ report, customerImport }: ImportPreviewProps): ReactElement {
   const { fileName = '', isSaving, pickFile } = customerImport;
   const changeButton = (
-    <Button
-      title="Change"
+    <IconButton
+      icon="swap-horizontal"
       accessibilityLabel="Change file"
-      variant="plain"
-      isCompact
       isDisabled={isSaving}
       onPress={pickFile}
     />
@@ -33,14 +32,14 @@ export function ImportPreview({ report, customerImport }: ImportPreviewProps): R
         <ListRow
           icon="document-text-outline"
           title={fileName}
-          description={`Headings in row ${report.headerRowNumber}. Nothing is saved yet.`}
+          description={describeImportCounts(report)}
           trailing={changeButton}
         />
       </RowGroup>
       {report.warnings.map((warning, index) => (
         <Notice key={index} tone="warning" message={warning} />
       ))}
-      <ImportColumns columns={report.columns} />
+      <ImportColumns report={report} />
     </ImportReportList>
   );
 }

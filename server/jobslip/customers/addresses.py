@@ -5,6 +5,8 @@ from itertools import groupby, zip_longest
 from jobslip.customers.cells import VALUE_SEPARATOR
 from jobslip.customers.headings import Column, Part
 
+MAX_SPLIT_COUNT = 5
+
 # Each pair is joined by a space: "12 High Street", "Hauptstraße 5", "OR 97201".
 _PAIRS_ON_ONE_LINE = {
     (Part.HOUSE_NUMBER, Part.STREET),
@@ -19,7 +21,9 @@ def list_addresses(values: dict[Column, str], names: set[str]) -> list[tuple[str
     addresses = []
     for _, group in groupby(columns, key=lambda column: (column.rank, column.group)):
         group_columns = list(group)
-        split_values = (values[column].split(VALUE_SEPARATOR) for column in group_columns)
+        split_values = (
+            values[column].split(VALUE_SEPARATOR, MAX_SPLIT_COUNT) for column in group_columns
+        )
         for texts in zip_longest(*split_values, fillvalue=""):
             parts = [
                 (column.part, text.strip())

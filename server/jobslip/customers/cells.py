@@ -16,7 +16,7 @@ _PLACEHOLDERS = frozenset(["-", "--", "–", "—", "?", "n/a", "#n/a", "none", 
 _SPREADSHEET_ERRORS = frozenset(["#NAME?", "#REF!", "#VALUE!", "#ERROR!", "#DIV/0!", "#NUM!"])
 # Control characters, and the zero-width and direction marks that copying a number picks up.
 _INVISIBLE_CHARACTERS = re.compile(
-    "[\x00-\x08\x0b-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]"
+    "[\x00-\x08\x0b-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]"
 )
 # The ways in which programs stop a spreadsheet from evaluating a cell: '=x, '0123 and ="0123".
 _TEXT_MARKER = re.compile(r"""^'(?='*\s*[=+@-]|[\d ()-]+$)|^="([^"]*)"$""")

@@ -7,6 +7,8 @@ _PERSON_PARTS = (Part.FIRST_NAME, Part.MIDDLE_NAME, Part.LAST_NAME)
 
 def list_names(values: dict[Column, str]) -> list[tuple[str, str]]:
     """Return `(caption, name)` for each distinct name of a row, the customer's own name first."""
+    if len(values) == 1:
+        return [(column.heading, " ".join(value.split())) for column, value in values.items()]
     names_by_part: dict[Part, list[tuple[str, str]]] = {}
     for column, value in values.items():
         names_by_part.setdefault(column.part, []).append((column.heading, " ".join(value.split())))
@@ -19,9 +21,12 @@ def list_names(values: dict[Column, str]) -> list[tuple[str, str]]:
         *names_by_part.get(Part.CONTACT, []),
     ]
     names: list[tuple[str, str]] = []
+    known_words: set[str] = set()
     for caption, name in candidates:
-        if not any(_contains_words(known_name, name) for _, known_name in names):
+        words = _split_words(name)
+        if not words <= known_words:
             names.append((caption, name))
+            known_words |= words
     return names
 
 
@@ -33,12 +38,11 @@ def _join_person_name(names_by_part: dict[Part, list[tuple[str, str]]]) -> list[
     # Beside only "First name" or only "Surname", the column "Name" holds the other half.
     if full_names and bool(first) != bool(last):
         full_name = full_names[0][1]
-        if not _contains_words(full_name, first or last):
+        if not _split_words(first or last) <= _split_words(full_name):
             first, last, full_names = first or full_name, last or full_name, full_names[1:]
     joined_name = " ".join(filter(None, (first, middle, last)))
     return [*full_names, ("Contact", joined_name)] if joined_name else full_names
 
 
-def _contains_words(text: str, other_text: str) -> bool:
-    words, other_words = (set(t.casefold().replace(",", " ").split()) for t in (text, other_text))
-    return other_words <= words
+def _split_words(name: str) -> set[str]:
+    return set(name.casefold().replace(",", " ").split())

@@ -11,6 +11,7 @@ from jobslip.customers.rows import parse_row
 from jobslip.customers.schemas import CustomerField, ImportColumn, ImportedCustomer, SkippedRow
 from jobslip.customers.table import Row, Table
 from jobslip.customers.warnings import list_warnings
+from jobslip.field_types import MAX_NAME_LENGTH
 
 _DELIMITER_NAMES = {",": "comma", ";": "semicolon", "\t": "tab", "|": "bar"}
 _TOTAL_CAPTION = re.compile(r"(grand |sub)?totals?\b[\s:]*(\d.*)?", re.IGNORECASE)
@@ -53,6 +54,8 @@ def parse_table(table: Table) -> ParsedTable:
 
 def _reject_footer(row: Row) -> None:
     first_text, *other_texts = (cell.strip() for cell in row.cells if cell.strip())
+    if len(first_text) > MAX_NAME_LENGTH:
+        return
     is_total = _TOTAL_CAPTION.fullmatch(first_text) and all(map(_AMOUNT.fullmatch, other_texts))
     if is_total or (not other_texts and _FOOTER_TEXT.fullmatch(first_text)):
         raise InvalidRowError("It looks like a total or a footer.")

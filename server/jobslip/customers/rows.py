@@ -38,7 +38,7 @@ def parse_row(row: Row, columns: list[Column]) -> ImportedCustomer:
 
     names = list_names(values[CustomerField.NAME])
     if not names:
-        raise InvalidRowError("It has no name.")
+        raise InvalidRowError("Its name is missing.")
     phones = [
         (column.heading, phone)
         for column, text in values[CustomerField.PHONE].items()

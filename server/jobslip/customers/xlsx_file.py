@@ -28,6 +28,9 @@ MAX_INFLATED_BYTES = 60 * 1024 * 1024
 MAX_ELEMENT_COUNT = 2_000_000
 MAX_STYLES_BYTES = 5 * 1024 * 1024
 MAX_SHEET_COUNT = 20
+# Excel's own limits, which a file from another program can exceed.
+MAX_CELL_LENGTH = 32_767
+MAX_FORMAT_LENGTH = 255
 MAX_EXACT_DIGITS = 15  # Excel replaces further digits with zeros.
 
 # A number format that only pads and punctuates digits, such as 00000 or (###) ###-####.
@@ -115,14 +118,21 @@ def _format_cell(cell: Any) -> str:
     if value is None:
         return ""
     if isinstance(value, str):
-        return unescape(value)
+        return _unescape_text(value[:MAX_CELL_LENGTH])
     if isinstance(value, datetime):
         return value.isoformat(sep=" ").removesuffix(" 00:00:00")
     if isinstance(value, bool) or not isinstance(value, int | float) or value % 1 or value < 0:
         return str(value)
     if value >= 10**MAX_EXACT_DIGITS:
         return f"{value:E}"
-    return _apply_number_format(str(int(value)), cell.number_format)
+    return _apply_number_format(str(int(value)), cell.number_format[:MAX_FORMAT_LENGTH])
+
+
+def _unescape_text(text: str) -> str:
+    """Decode escapes such as `_x000D_`. Each is a UTF-16 code unit, possibly half of a pair."""
+    if "_x" not in text:
+        return text
+    return unescape(text).encode("utf-16", "surrogatepass").decode("utf-16", "ignore")
 
 
 def _apply_number_format(digits: str, number_format: str) -> str:

@@ -70,13 +70,14 @@ def test_address_columns_are_joined_in_postal_order():
 @pytest.mark.parametrize(
     ("row", "reason"),
     [
-        (",555-0100,", "It has no name."),
+        (",555-0100,", "Its name is missing."),
+        ("```", "Its name is missing."),
         ("x" * 201, "The name is longer than 200 characters. Shorten it."),
         ("Ada,," + "x" * 20_005, "“Notes” is longer than 20,000 characters. Shorten it."),
         ("Total,2,", "It looks like a total or a footer."),
         ("Exported on 2027-01-10", "It looks like a total or a footer."),
     ],
-    ids=["no name", "long name", "long notes", "total", "footer"],
+    ids=["no name", "no letters", "long name", "long notes", "total", "footer"],
 )
 def test_unusable_row_is_skipped_with_its_reason(row, reason):
     [skipped] = parse_file(f"Name,Phone,Notes\nBen,,\n{row}").skipped_rows

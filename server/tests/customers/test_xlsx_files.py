@@ -63,6 +63,12 @@ def test_sheet_with_the_customers_is_found_and_other_sheets_are_named():
     assert "Only the sheet “Clients” was read" in parsed.warnings[0]
 
 
+def test_escaped_characters_are_decoded_and_half_a_surrogate_pair_is_dropped():
+    rows = [["Name", "Notes"], ["Ada_xD800_", "gate_x000D_\ndog _xD83D__xDC15_"]]
+    [customer] = read_customers(save_workbook(build_workbook(rows)))
+    assert (customer[0], customer[4]) == ("Ada", "gate\ndog 🐕")
+
+
 def test_rows_outside_the_declared_range_are_read():
     assert len(read_customers(replace_in_sheet(b'ref="A1:B3"', b'ref="A1:A2"'))) == 2
 
