@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from jobslip import health
@@ -79,6 +80,8 @@ def create_app(
     )
 
     add_error_handlers(app)
+    # Uncompressed, a full pull page would not reach a phone on a slow link within its timeout.
+    app.add_middleware(GZipMiddleware, minimum_size=16 * 1024, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:

@@ -49,6 +49,10 @@ def encode_image(file: BinaryIO) -> EncodedImage:
 
 
 def _decode_pixels(source: Image.Image) -> Image.Image:
+    # `exif_transpose` would write the EXIF block back into `info`, and fail on a damaged tag.
+    source.getexif()  # Caches the orientation.
+    for key in ("exif", "Raw profile type exif"):
+        source.info.pop(key, None)
     ImageOps.exif_transpose(source, in_place=True)
     if source.mode == "I;16":  # `convert` would clip 16-bit values instead of scaling them.
         source = source.point(lambda value: value / 256)

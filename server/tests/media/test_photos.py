@@ -37,6 +37,19 @@ def test_rotated_photo_is_stored_upright_within_2000_pixels(owner):
     assert download_image(owner, url).size == (1500, 2000)
 
 
+def test_photo_with_a_damaged_exif_tag_is_stored_upright(owner):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    make_tag = b"\x01\x0f"
+    as_text, as_float = b"\x00\x02\x00\x00\x00\x07", b"\x00\x0b\x00\x00\x00\x01"
+    damaged_exif = exif.tobytes().replace(make_tag + as_text, make_tag + as_float)
+
+    url = upload_image(owner, encode_test_image(exif=damaged_exif))
+
+    assert download_image(owner, url).size == (30, 40)
+
+
 def test_thumbnail_fits_400_pixels(owner):
     url = upload_image(owner, encode_test_image(Image.new("RGB", (2000, 1500))))
 

@@ -86,6 +86,14 @@ def test_long_rows_are_split_into_pages_below_the_byte_limit(owner):
     assert len({row["id"] for row in list_rows(*pages)}) == 240
 
 
+def test_large_page_is_compressed(owner):
+    owner.push_changes(*(build_change("customer", {"name": "Ada"}) for _ in range(200)))
+
+    response = owner.send_pull()
+
+    assert response.num_bytes_downloaded < len(response.content) / 3
+
+
 def test_cursor_skips_no_row_of_concurrent_writers(owner):
     cursor = get_latest_version(owner)
     pulled_ids = []
