@@ -23,7 +23,8 @@ export function listPlanFeatures(plan: 'pro' | 'custom', { job, employee }: Labe
   return plan === 'pro'
     ? [
         `Unlimited ${job.lowerPlural}`,
-        `Up to ${PRO_SEAT_LIMIT} ${employee.lowerPlural}, all logging to the same ${job.lowerPlural}`,
+        `${PRO_SEAT_LIMIT} seats for you and your ${employee.lowerPlural}`,
+        `Everyone logs to the same ${job.lowerPlural}, live`,
         'One subscription for the whole company',
       ]
     : ['Everything in Pro', `More than ${PRO_SEAT_LIMIT} seats, sized to your team`];

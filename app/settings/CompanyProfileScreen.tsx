@@ -39,7 +39,7 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile
 
   return (
     <FormScreen title="Company profile" form={form}>
-      <Footnote text="Your logo and contact details are printed at the top of every ticket." />
+      <Footnote text="These details are printed at the top of every ticket." />
       <CompanyProfileFields
         form={form}
         currencyHint="Changing the currency doesn’t convert any amounts."

@@ -46,7 +46,6 @@ export function LabelSheet({ label }: { label: Label }): ReactElement {
     >
       <TextField
         label="Singular"
-        placeholder={defaultText}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => pluralRef.current?.focus()}
@@ -56,7 +55,6 @@ export function LabelSheet({ label }: { label: Label }): ReactElement {
       <TextField
         ref={pluralRef}
         label="Plural"
-        placeholder={defaultPluralText}
         onSubmitEditing={form.submit}
         {...form.bindField('pluralText')}
       />

@@ -66,7 +66,7 @@ export function StatusSheet({ status }: { status?: Status }): ReactElement {
     <FormSheet title={status ? 'Edit status' : 'Add status'} form={form} footer={removal}>
       <TextField
         label="Name"
-        placeholder="Waiting for parts"
+        placeholder="For example: On hold"
         onSubmitEditing={form.submit}
         {...form.bindField('name')}
       />

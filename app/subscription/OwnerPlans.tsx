@@ -67,7 +67,11 @@ export function OwnerPlans(): ReactElement {
       <PlanCard
         name={plan === 'custom' ? 'More seats' : PLAN_NAMES.custom}
         caption="On request"
-        features={plan === 'custom' ? [] : listPlanFeatures('custom', labels)}
+        features={
+          plan === 'custom'
+            ? ['Your plan can grow with your team']
+            : listPlanFeatures('custom', labels)
+        }
       >
         {contactEmail === null ? (
           <Text variant="detail" color="secondary">

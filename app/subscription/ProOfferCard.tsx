@@ -26,33 +26,38 @@ export function ProOfferCard(): ReactElement {
     else showToast({ message: `You’re on the ${PLAN_NAMES[plan]} plan.` });
   });
 
-  const features = listPlanFeatures('pro', labels);
-  if (checkoutUrl === null) {
-    const advice = contactEmail ? `Write to ${contactEmail}` : 'Ask your Jobslip provider';
-    return (
-      <PlanCard name={PLAN_NAMES.pro} caption={proPrice} features={features} isHighlighted>
-        <Notice message={`Online checkout isn’t set up. ${advice} to switch to Pro.`} />
-        {contactEmail ? (
-          <Button
-            title="Ask for Pro"
-            icon="mail-outline"
-            onPress={() => requestPlan('pro', contactEmail)}
-          />
-        ) : null}
-      </PlanCard>
-    );
-  }
+  const advice = contactEmail ? `Write to ${contactEmail}` : 'Ask your Jobslip provider';
   return (
-    <PlanCard name={PLAN_NAMES.pro} caption={proPrice} features={features} isHighlighted>
-      {hasLeftCheckout && (
-        <Notice message="If you’ve paid, Pro switches on by itself once the payment is confirmed. There’s no need to pay again." />
+    <PlanCard
+      name={PLAN_NAMES.pro}
+      caption={proPrice ?? 'For growing businesses'}
+      features={listPlanFeatures('pro', labels)}
+      isHighlighted
+    >
+      {checkoutUrl === null ? (
+        <>
+          <Notice message={`Online checkout isn’t set up. ${advice} to switch to Pro.`} />
+          {contactEmail ? (
+            <Button
+              title="Ask for Pro"
+              icon="mail-outline"
+              onPress={() => requestPlan('pro', contactEmail)}
+            />
+          ) : null}
+        </>
+      ) : (
+        <>
+          {hasLeftCheckout && (
+            <Notice message="If you’ve paid, Pro switches on by itself once the payment is confirmed. There’s no need to pay again." />
+          )}
+          <Button
+            title="Upgrade to Pro"
+            onPress={upgrade.run}
+            isLoading={upgrade.isRunning}
+            isDisabled={!isOnline}
+          />
+        </>
       )}
-      <Button
-        title="Upgrade to Pro"
-        onPress={upgrade.run}
-        isLoading={upgrade.isRunning}
-        isDisabled={!isOnline}
-      />
     </PlanCard>
   );
 }
