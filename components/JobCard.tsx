@@ -82,7 +82,7 @@ export const JobCard = memo(function JobCard({ job, showsStatus }: JobCardProps)
           <Text variant="detail" weight="bold" color="primary" isNumeric>
             {formatJobNumber(job.number)}
           </Text>
-          <Text weight="semibold" numberOfLines={2} style={styles.fill}>
+          <Text weight="semibold" numberOfLines={2} style={styles.name}>
             {customer?.name}
           </Text>
         </View>
@@ -122,7 +122,7 @@ export const JobCard = memo(function JobCard({ job, showsStatus }: JobCardProps)
   );
 });
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
   card: { gap: 5 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   title: {
@@ -131,8 +131,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
     gap: 8,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170 * runtime.fontScale,
   },
+  name: { flexShrink: 1 },
   addressRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   progressRow: { flexDirection: 'row', alignItems: 'center', gap: theme.space.gap, marginTop: 2 },
   fill: { flex: 1 },

@@ -4,6 +4,7 @@ import { StatTile, StatTileGrid } from '@/components/ui/StatTile';
 import { useLabels } from '@/hooks/useLabels';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
+import { useRegionalDistanceUnit } from '@/hooks/useRegionalDistanceUnit';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { formatMoney } from '@/models/money';
 import { formatHours, formatMileage } from '@/models/numberFormat';
@@ -22,7 +23,8 @@ export function TotalsTiles({ totals, notes, onPressTile }: TotalsTilesProps): R
   const labels = useLabels();
   const locale = useLocale();
   const { currency } = useWorkspace();
-  const emptyUnit = useRecords('vehicle')[0]?.odometerUnit ?? 'km';
+  const regionalUnit = useRegionalDistanceUnit();
+  const emptyUnit = useRecords('vehicle')[0]?.odometerUnit ?? regionalUnit;
   const { minutes, labourCost, materialCost, mileage } = totals;
 
   function bindTile(tile: TotalsTile): { note?: string; onPress?: () => void } {

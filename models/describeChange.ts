@@ -23,7 +23,11 @@ export interface DescribedChange {
 export interface ChangeDescription {
   /** "Material added". */
   title: string;
-  /** The job and every value of the change: "#42 Alder Street Bakery · Copper pipe · 3 m × $12.50". */
+  /** "#42 Alder Street Bakery", or the empty string for a change outside a job. */
+  jobTitle: string;
+  /** Every value of the change: "Copper pipe · 3 m × $12.50". */
+  valueText: string;
+  /** `jobTitle` and `valueText` on one line. */
   detail: string;
 }
 
@@ -54,11 +58,8 @@ export function describeChange(change: DescribedChange, context: ChangeContext):
     ([name]) => IDENTIFYING_FIELDS.includes(name) || COMPANION_FIELDS.includes(name),
   );
   const values = { ...Object.fromEntries(storedValues), ...fields };
-  return {
-    title: `${getEntityName(entity, context.labels)} ${VERBS[action]}`,
-    detail: joinDetails(
-      job && describeJob(job, context.customersById.get(job.customerId)),
-      ...describeValues(values, action === 'update', context),
-    ),
-  };
+  const title = `${getEntityName(entity, context.labels)} ${VERBS[action]}`;
+  const jobTitle = job ? describeJob(job, context.customersById.get(job.customerId)) : '';
+  const valueText = joinDetails(...describeValues(values, action === 'update', context));
+  return { title, jobTitle, valueText, detail: joinDetails(jobTitle, valueText) };
 }

@@ -33,7 +33,7 @@ interface ChangeSummaryProps {
 }
 
 export function ChangeSummary({ change, children }: ChangeSummaryProps): ReactElement {
-  const { title, detail } = useDescribeChange()(change);
+  const { title, jobTitle, valueText } = useDescribeChange()(change);
   const icon = <IconTile icon={ICONS[change.entity]} />;
   return (
     <View style={styles.row}>
@@ -49,9 +49,10 @@ export function ChangeSummary({ change, children }: ChangeSummaryProps): ReactEl
       )}
       <View style={styles.texts}>
         <Text weight="semibold">{title}</Text>
-        {detail !== '' && (
+        {jobTitle !== '' && <Text variant="detail">{jobTitle}</Text>}
+        {valueText !== '' && (
           <Text variant="detail" color="secondary" numberOfLines={4}>
-            {detail}
+            {valueText}
           </Text>
         )}
         {children}

@@ -2,6 +2,7 @@ import { useConfirm } from '@/components/ui/useConfirm';
 import { useAction } from '@/hooks/useAction';
 import { useDescribeChange } from '@/hooks/useDescribeChange';
 import { useSyncActions } from '@/hooks/useSyncActions';
+import { joinDetails } from '@/models/text';
 import type { RejectedChange, UnsentChange } from '@/services/sync/listUnsentChanges';
 
 /** Returns a function that discards `change`, after a dialog that names all that goes with it. */
@@ -10,20 +11,19 @@ export function useDiscardChange(change: RejectedChange): () => Promise<void> {
   const describeChange = useDescribeChange();
   const { discardChange } = useSyncActions();
 
-  function formatListItem(unsentChange: UnsentChange): string {
-    const { title, detail } = describeChange(unsentChange);
-    return detail ? `• ${title}: ${detail}` : `• ${title}`;
+  function formatDependant(dependant: UnsentChange): string {
+    const { title, detail, valueText } = describeChange(dependant);
+    return `• ${joinDetails(title, dependant.jobId === change.id ? valueText : detail)}`;
   }
 
   return useAction(async () => {
     const { dependants } = change;
-    const paragraphs = [
-      'It exists only on this phone and can’t be brought back.',
-      formatListItem(change),
-    ];
+    const { title, detail } = describeChange(change);
+    const paragraphs = [joinDetails(title, detail)];
     if (dependants.length > 0) {
-      paragraphs.push('This goes with it:', dependants.map(formatListItem).join('\n'));
+      paragraphs.push(['Also discarded:', ...dependants.map(formatDependant)].join('\n'));
     }
+    paragraphs.push('This exists only on this phone and can’t be brought back.');
     const isConfirmed = await confirm({
       title: 'Discard this change?',
       message: paragraphs.join('\n\n'),

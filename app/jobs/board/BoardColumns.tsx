@@ -61,6 +61,7 @@ export const BoardColumns = memo(function BoardColumns({ query }: { query: strin
                     status={column.status}
                     columns={columns}
                     query={query}
+                    isOnScreen={pager.isOnScreen}
                     onSelectColumn={pager.selectColumn}
                   />
                 }

@@ -15,6 +15,7 @@ interface EmptyColumnProps {
   status: Status;
   columns: readonly BoardColumn[];
   query: string;
+  isOnScreen: (index: number) => boolean;
   onSelectColumn: (index: number) => void;
 }
 
@@ -23,6 +24,7 @@ export function EmptyColumn({
   status,
   columns,
   query,
+  isOnScreen,
   onSelectColumn,
 }: EmptyColumnProps): ReactElement {
   const { job, customer, address, item } = useLabels();
@@ -44,7 +46,8 @@ export function EmptyColumn({
       <EmptyState icon="search-outline" title={`No match in ${status.name}`}>
         {columns.map(
           (column, index) =>
-            column.jobs.length > 0 && (
+            column.jobs.length > 0 &&
+            !isOnScreen(index) && (
               <Button
                 key={column.status.id}
                 title={`${formatCount(column.jobs.length, MATCH_NOUN)} in ${column.status.name}`}

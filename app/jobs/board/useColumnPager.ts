@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -47,7 +47,12 @@ export function useColumnPager(
     scrollViewRef.current?.scrollTo({ x: firstIndex * columnWidth, animated: false });
   }
 
-  const realignColumns = useEffectEvent(() => selectColumn(selectedIndex));
+  // A rotation scrolls the view by itself. Those events are ignored until it is realigned.
+  const alignedColumnWidth = useRef(columnWidth);
+  const realignColumns = useEffectEvent(() => {
+    selectColumn(selectedIndex);
+    alignedColumnWidth.current = columnWidth;
+  });
   useEffect(() => {
     const frameId = requestAnimationFrame(() => realignColumns());
     return () => cancelAnimationFrame(frameId);
@@ -60,8 +65,8 @@ export function useColumnPager(
     selectColumn,
     isOnScreen: (index) => index > position - 1 && index < position + visibleCount,
     handleScroll({ nativeEvent }) {
-      // An event that a rotation causes still has the offset of the previous width.
-      if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) return;
+      const isResized = Math.abs(nativeEvent.layoutMeasurement.width - width) > 1;
+      if (isResized || alignedColumnWidth.current !== columnWidth) return;
       const exactPosition = nativeEvent.contentOffset.x / columnWidth;
       const firstIndex = Math.round(exactPosition);
       const isAligned = Math.abs(exactPosition - firstIndex) < EDGE_TOLERANCE;

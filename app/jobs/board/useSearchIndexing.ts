@@ -3,26 +3,24 @@ import { useEffect } from 'react';
 import { getJobSearchText } from '@/models/board/jobSearch';
 import type { Customer, Job } from '@/models/records';
 
-const BATCH_SIZE = 250;
+/** Leaves the first paint, or a burst of changes, to finish first. */
+const START_DELAY_MS = 150;
+/** Small enough for a batch to fit in one frame. */
+const BATCH_SIZE = 500;
 
-/** Prepares the search texts while the app is idle, so that the first keystroke does not wait. */
+/** Prepares the search texts in the background, so that the first keystroke does not wait. */
 export function useSearchIndexing(
   jobs: readonly Job[],
   customersById: ReadonlyMap<string, Customer>,
 ): void {
   useEffect(() => {
-    let index = 0;
-    let callbackId = requestIdleCallback(indexJobs);
+    let timeoutId = setTimeout(() => indexBatch(0), START_DELAY_MS);
 
-    function indexJobs(deadline: IdleDeadline): void {
-      do {
-        for (const job of jobs.slice(index, index + BATCH_SIZE)) {
-          getJobSearchText(job, customersById);
-        }
-        index += BATCH_SIZE;
-      } while (index < jobs.length && deadline.timeRemaining() > 0);
-      if (index < jobs.length) callbackId = requestIdleCallback(indexJobs);
+    function indexBatch(startIndex: number): void {
+      const endIndex = startIndex + BATCH_SIZE;
+      for (const job of jobs.slice(startIndex, endIndex)) getJobSearchText(job, customersById);
+      if (endIndex < jobs.length) timeoutId = setTimeout(() => indexBatch(endIndex), 0);
     }
-    return () => cancelIdleCallback(callbackId);
+    return () => clearTimeout(timeoutId);
   }, [jobs, customersById]);
 }

@@ -11,7 +11,6 @@ import { useRecord } from '@/hooks/useRecord';
 import { getFirstLine } from '@/models/describeJob';
 import { isCreatingCustomer, type JobFormValues, replaceCustomer } from '@/models/jobForm';
 import type { Customer } from '@/models/records';
-import { joinDetails } from '@/models/text';
 
 import { PickedCustomer } from './PickedCustomer';
 
@@ -65,7 +64,7 @@ export function CustomerFields({
               key={customer.id}
               leading={<Avatar name={customer.name} />}
               title={customer.name}
-              description={joinDetails(getFirstLine(customer.address), customer.phone)}
+              description={getFirstLine(customer.address) || customer.phone}
               trailing={null}
               onPress={() => pickCustomer(customer)}
             />

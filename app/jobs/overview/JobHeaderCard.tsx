@@ -95,6 +95,6 @@ const styles = StyleSheet.create((theme) => ({
   }),
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   customer: { flex: 1, justifyContent: 'center' },
-  address: { marginBottom: -8 },
+  address: { paddingVertical: 10, marginBottom: -8 },
   shrink: { flexShrink: 1 },
 }));

@@ -14,10 +14,11 @@ import { useJobSummary } from '@/hooks/useJobSummary';
 import { useLabels } from '@/hooks/useLabels';
 import { useLocale } from '@/hooks/useLocale';
 import { usePricing } from '@/hooks/usePricing';
-import { useRecordMap } from '@/hooks/useRecords';
 import { describeTaskProgress } from '@/models/describeJob';
 import { formatMoney } from '@/models/money';
 import { calculateTotals } from '@/models/totals';
+
+import { MissingRateNotice } from './MissingRateNotice';
 
 const TABS_BY_TILE = {
   hours: 'Time',
@@ -32,7 +33,6 @@ export function JobTotals({ jobId }: { jobId: string }): ReactElement {
   const labels = useLabels();
   const locale = useLocale();
   const pricing = usePricing();
-  const membersById = useRecordMap('member');
   const { timeEntry: timeEntries, materialLine: materialLines, trip: trips } = useJobRecords(jobId);
   const summary = useJobSummary(jobId);
   const totals = useMemo(
@@ -43,9 +43,6 @@ export function JobTotals({ jobId }: { jobId: string }): ReactElement {
   const hasRunningTimer = timeEntries.some(({ end }) => end === null);
   const hasOpenTrip = trips.some(({ endAt }) => endAt === null);
   const taskProgress = describeTaskProgress(summary, labels.task);
-  const namesWithoutRate = totals.labourByMember
-    .filter((labour) => labour.cost === null)
-    .map((labour) => membersById.get(labour.memberId)?.name);
 
   return (
     <>
@@ -64,11 +61,6 @@ export function JobTotals({ jobId }: { jobId: string }): ReactElement {
           </Text>
           <Text variant="title">{formatMoney(totals.totalCost, pricing.currency, locale)}</Text>
         </View>
-        {totals.hasMissingRate && (
-          <Text variant="caption" color="warning" style={styles.missingRate}>
-            Without labour for {namesWithoutRate.join(', ')}, whose hourly rate isn’t set.
-          </Text>
-        )}
         {summary.taskCount > 0 && (
           <Touchable
             aria-label={taskProgress}
@@ -87,6 +79,7 @@ export function JobTotals({ jobId }: { jobId: string }): ReactElement {
           </Touchable>
         )}
       </Card>
+      <MissingRateNotice labourByMember={totals.labourByMember} />
     </>
   );
 }
@@ -94,6 +87,5 @@ export function JobTotals({ jobId }: { jobId: string }): ReactElement {
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.space.gap },
   fill: { flexGrow: 1, minWidth: 90 },
-  missingRate: { marginTop: 4 },
   progress: { alignContent: 'center', marginTop: -4, marginBottom: -12 },
 }));

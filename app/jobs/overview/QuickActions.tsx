@@ -48,5 +48,5 @@ export function QuickActions({ jobId }: { jobId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1, maxWidth: '100%', minHeight: 48 },
+  action: { flexGrow: 1, minWidth: '28%', maxWidth: '100%', minHeight: 48, paddingHorizontal: 3 },
 });
