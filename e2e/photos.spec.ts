@@ -21,7 +21,8 @@ async function openPhotos(page) {
 
 async function openViewer(page, tileName: string) {
   await pressButton(page, tileName);
-  return page.getByRole('img', { name: tileName.replace(/ of .*/, ''), exact: true });
+  // The thumbnail stays in the page for a moment after the full image is added.
+  return page.getByRole('img', { name: tileName.replace(/ of .*/, ''), exact: true }).last();
 }
 
 let jobId: string;
@@ -123,9 +124,8 @@ test.describe('the viewer', () => {
   test.beforeEach(async ({ browser, company, openDevice }) => {
     const remoteUrl = await uploadImage(company, await renderPhoto(browser));
     photoIds = [];
-    for (const day of ['03', '02', '01']) {
-      const createdAt = `2026-01-${day}T12:00:00.000Z`;
-      photoIds.push(await company.saveRecord('photo', { jobId, remoteUrl, createdAt }));
+    while (photoIds.length < 3) {
+      photoIds.unshift(await company.saveRecord('photo', { jobId, remoteUrl }));
     }
     page = await openPhotos(await openDevice(company.user));
   });

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { JobRecordsGate } from '@/app/jobs/JobRecordsGate';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,8 +21,8 @@ export function PhotosTab({ jobId }: { jobId: string }): ReactElement {
   const { openAddPhotoSheet, preparingCount } = useAddPhotos(jobId);
   const refreshProps = useSyncRefresh();
   const { width } = useWindowDimensions();
-  const { theme } = useUnistyles();
 
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / TABLET_TILE_WIDTH));
   const items = [...Array<null>(preparingCount).fill(null), ...photos];
   const addTitle = `Add ${labels.photo.lower}`;
   const emptyState = (
@@ -36,29 +35,29 @@ export function PhotosTab({ jobId }: { jobId: string }): ReactElement {
 
   return (
     <JobRecordsGate jobId={jobId}>
-      <FlashList
+      <FlatList
         {...refreshProps}
+        // FlatList cannot change its column count while mounted.
+        key={columnCount}
+        numColumns={columnCount}
         data={items}
-        numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / TABLET_TILE_WIDTH))}
         keyExtractor={(photo, index) => photo?.id ?? `preparing-${index}`}
-        getItemType={(photo) => (photo ? 'photo' : 'preparing')}
-        renderItem={({ item, index }) =>
-          item ? (
-            <PhotoTile
-              photo={item}
-              accessibilityLabel={`${labels.photo.singular} ${index - preparingCount + 1} of ${photos.length}`}
-            />
-          ) : (
-            <PreparingTile />
-          )
-        }
+        initialNumToRender={6}
+        windowSize={3}
+        renderItem={({ item, index }) => (
+          <View style={{ width: `${100 / columnCount}%` }}>
+            {item ? (
+              <PhotoTile
+                photo={item}
+                accessibilityLabel={`${labels.photo.singular} ${index - preparingCount + 1} of ${photos.length}`}
+              />
+            ) : (
+              <PreparingTile />
+            )}
+          </View>
+        )}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: theme.space.gutter - TILE_PADDING,
-          paddingTop: theme.space.gutter - TILE_PADDING,
-          paddingBottom: FLOATING_BUTTON_CLEARANCE,
-        }}
+        contentContainerStyle={styles.grid}
       />
       <FloatingButton
         icon="camera-outline"
@@ -68,3 +67,11 @@ export function PhotosTab({ jobId }: { jobId: string }): ReactElement {
     </JobRecordsGate>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  grid: {
+    paddingHorizontal: theme.space.gutter - TILE_PADDING,
+    paddingTop: theme.space.gutter - TILE_PADDING,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+}));
