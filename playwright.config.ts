@@ -23,7 +23,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // Chromium treats the page, which the fixtures fulfil, as public, and the API is on loopback.
+      // Chromium treats a page that was reloaded offline as public, and the API is on loopback.
       args: ['--disable-features=LocalNetworkAccessChecks'],
     },
   },

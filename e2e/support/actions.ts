@@ -56,6 +56,14 @@ export async function pickValue(page: Page, label: string, value: string): Promi
 }
 
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+  if (isOffline) {
+    // An installed app starts without a network, so its own files bypass the switch.
+    await page
+      .context()
+      .route(`${new URL(page.url()).origin}/**`, async (route) =>
+        route.fulfill({ response: await route.fetch({ timeout: 120_000 }) }),
+      );
+  }
   await page.context().setOffline(isOffline);
 }
 
