@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { type ReactElement, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -14,6 +13,7 @@ import { useForm } from '@/hooks/useForm';
 import { useLabels } from '@/hooks/useLabels';
 import { useRecord } from '@/hooks/useRecord';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useRegionalDistanceUnit } from '@/hooks/useRegionalDistanceUnit';
 import { getFieldErrors, pickEditedFields } from '@/models/formErrors';
 import type { DistanceUnit } from '@/models/numberFormat';
 import type { Vehicle } from '@/models/records';
@@ -30,7 +30,6 @@ const UNIT_OPTIONS = [
   { value: 'km', title: 'Kilometres' },
   { value: 'mi', title: 'Miles' },
 ] as const;
-const REGIONS_WITH_MILES = ['US', 'GB', 'LR', 'MM'];
 
 function toVehicleFields(values: VehicleValues): Pick<Vehicle, keyof VehicleValues> {
   return { ...values, name: values.name.trim(), plate: trimToNull(values.plate) };
@@ -44,7 +43,7 @@ export function VehicleSheet({ vehicleId }: { vehicleId?: string }): ReactElemen
   const closeOverlay = useCloseOverlay();
   const runAction = useRunAction();
   const plateRef = useRef<TextInput>(null);
-  const regionalUnit = REGIONS_WITH_MILES.includes(useLocales()[0].regionCode ?? '') ? 'mi' : 'km';
+  const regionalUnit = useRegionalDistanceUnit();
 
   const form = useForm<VehicleValues>({
     initialValues: {
