@@ -1,4 +1,4 @@
-import type { ImportReport } from '@/services/api/generated';
+import type { ImportReport } from '@/services/api/generated/types.gen';
 
 import { formatCount, type Labels } from './labels';
 import { joinDetails } from './text';

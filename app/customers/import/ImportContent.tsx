@@ -27,7 +27,12 @@ export function ImportContent({
         <EmptyState
           icon="checkmark"
           tone="success"
-          title={`${formatCount(report.newCount, labels.customer)} imported`}
+          // After a lost reply, the repeated save finds that everyone has been added.
+          title={
+            report.newCount > 0
+              ? `${formatCount(report.newCount, labels.customer)} imported`
+              : 'Already imported'
+          }
           message={
             report.skippedCount > 0
               ? 'To add the skipped rows, correct them and import the file again. Nothing is added twice.'

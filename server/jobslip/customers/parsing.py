@@ -3,13 +3,14 @@
 import re
 from collections import Counter
 from dataclasses import dataclass
+from itertools import zip_longest
 
 from openpyxl.utils import get_column_letter
 
-from jobslip.customers.errors import InvalidRowError, shorten_text
+from jobslip.customers.errors import InvalidFileError, InvalidRowError, shorten_text
 from jobslip.customers.rows import parse_row
 from jobslip.customers.schemas import CustomerField, ImportColumn, ImportedCustomer, SkippedRow
-from jobslip.customers.table import Row, Table
+from jobslip.customers.table import Header, Row, Table
 from jobslip.customers.warnings import list_warnings
 from jobslip.field_types import MAX_NAME_LENGTH
 
@@ -36,10 +37,10 @@ def parse_table(table: Table) -> ParsedTable:
     header = table.header
     columns = sorted(header.columns, key=lambda column: column.rank)
     usual_cell_count = Counter(len(row.cells) for row in table.rows).most_common(1)[0][0]
+    headings = {column.heading.casefold() for column in columns}
     customers, skipped_rows = [], []
     for row in table.rows:
-        # A printed report repeats its header on each page.
-        if row.cells == header.row.cells:
+        if _is_repeated_header(row, header, headings):
             continue
         try:
             _reject_footer(row)
@@ -50,6 +51,20 @@ def parse_table(table: Table) -> ParsedTable:
             skipped_rows.append(SkippedRow(row_number=row.number, name=name, reason=str(error)))
     warnings = [*table.warnings, *list_warnings(table, customers)]
     return ParsedTable(_list_used_columns(table), customers, skipped_rows, warnings)
+
+
+def _is_repeated_header(row: Row, header: Header, headings: set[str]) -> bool:
+    """A report repeats its header on each page. Any other header starts a different list."""
+    cells = [cell.strip().casefold() for cell in row.cells]
+    if len(headings.intersection(cells)) < min(2, len(headings)):
+        return False
+    header_cells = [cell.strip().casefold() for cell in header.row.cells]
+    if any(cell != heading for cell, heading in zip_longest(cells, header_cells, fillvalue="")):
+        raise InvalidFileError(
+            f"Row {row.number} starts a second list with other headings than row "
+            f"{header.row.number}. Save each list as a file of its own."
+        )
+    return True
 
 
 def _reject_footer(row: Row) -> None:

@@ -22,16 +22,20 @@ class Row(NamedTuple):
     def get_cell(self, index: int) -> str:
         return self.cells[index] if index < len(self.cells) else ""
 
+    def count_values(self) -> int:
+        return sum(bool(cell.strip()) for cell in self.cells)
+
 
 @dataclass(frozen=True)
 class Header:
     row: Row
     columns: list[Column]
+    preceding_rows: list[Row] = field(default_factory=list)
 
     @property
     def score(self) -> tuple[int, int]:
         """Ranks a real header above a title such as "Customers"."""
-        return len(self.columns), sum(bool(cell.strip()) for cell in self.row.cells)
+        return len(self.columns), self.row.count_values()
 
 
 @dataclass
@@ -61,9 +65,11 @@ def number_rows(records: Iterable[list[str]]) -> Iterator[Row]:
             yield Row(number, cells)
 
 
-def find_header(rows: Iterable[Row]) -> Header | None:
+def find_header(rows: list[Row]) -> Header | None:
     """Return the first of the best-scoring rows that has a name column."""
-    headers = (Header(row, match_columns(row.cells)) for row in rows)
+    headers = (
+        Header(row, match_columns(row.cells), rows[:index]) for index, row in enumerate(rows)
+    )
     best_header = max(headers, key=lambda header: header.score, default=None)
     if best_header and any(column.field is CustomerField.NAME for column in best_header.columns):
         return best_header

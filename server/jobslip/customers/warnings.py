@@ -14,9 +14,18 @@ MIN_POSTAL_CODE_DIGITS = 5
 
 
 def list_warnings(table: Table, customers: list[ImportedCustomer]) -> Iterator[str]:
+    header = table.header
+    min_value_count = max(2, (header.row.count_values() + 1) // 2)
+    if rows_above := [
+        row for row in header.preceding_rows if row.count_values() >= min_value_count
+    ]:
+        yield (
+            f"The headings are in row {header.row.number}, so {_describe_rows(rows_above)} above "
+            "them won’t be imported."
+        )
     customers_by_row = {customer.row_number: customer for customer in customers}
     rows = [row for row in table.rows if row.number in customers_by_row]
-    for column in table.header.columns:
+    for column in header.columns:
         heading = quote_text(column.heading)
         if numeric_rows := [row for row in rows if _may_lack_leading_zero(row, column)]:
             example = quote_text(numeric_rows[0].get_cell(column.index))

@@ -77,6 +77,11 @@ def test_blank_rows_and_a_repeated_header_are_ignored():
     assert read_customers(f"{build_csv()}\n,,,,\n  \n{build_csv()}") == CUSTOMERS * 2
 
 
+def test_header_that_sorting_moved_down_gets_a_warning():
+    [warning] = parse_file("Ada,555-0100\nName,Phone\nZoe,555-0101\n").warnings
+    assert "row 1 above them won’t be imported" in warning
+
+
 def test_delimiter_at_the_end_of_each_row_is_ignored():
     assert len(read_customers("Name,Phone\nAda,555-0100,\nBen,555-0101,\n")) == 2
 
@@ -111,6 +116,7 @@ def test_unclosed_quote_that_a_later_inch_mark_closes_gets_a_warning():
         (b"Phone;Town\n555-0100;Leeds\n", "No column of names .* “Phone”, “Town”"),
         (b"Ada Lovelace,555-0100\nBen Okri,555-0101\n", "No column of names"),
         (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(512), r"old Excel file \(.xls\)"),
+        (b"Name,Phone\nAda,555\nPhone,Name\n556,Ben\n", "Row 3 starts a second list"),
         (b"BEGIN:VCARD\nFN:Ada\nEND:VCARD\n", "contact card"),
         (b"%PDF-1.7\n", "This is a PDF"),
         (b"\x89PNG\r\n" + bytes(range(256)) * 4 + b"\x81", "can’t be read as a list"),
