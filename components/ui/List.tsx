@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { ListCell } from './ListCell';
 
 interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -16,6 +17,7 @@ export function List<Item>({ hasFloatingButton, ...props }: ListProps<Item>): Re
   return (
     <View style={styles.column}>
       <FlashList
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemGap}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -18,6 +18,8 @@ export function imitatePhone(): void {
 
   const style = document.createElement('style');
   style.textContent = `
+    /* A covered screen keeps its size, without which a list would mount every row. */
+    [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
     #root { overflow: clip; }
     div:has(> input[role=switch]) > div:nth-child(2) { background-color: white !important; }
   `;
