@@ -102,3 +102,18 @@ test('the Mine filter shows assigned jobs and survives a restart', async ({
   await pressButton(page, 'Clear filter: Mine');
   await expect(getJobCards(page)).toHaveCount(3);
 });
+
+test('the selected column survives a rotation', async ({ company, openDevice }) => {
+  await company.createJob('Harbour Dental');
+  await company.createJob('Maple Court', { statusId: await findStatusId(company, 'Invoiced') });
+  const page = await openDevice(company.user);
+  await getColumnChip(page, 'Invoiced', 1).click();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('heading', { name: 'Done', exact: true })).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await expect(getText(page, 'Nothing in Done')).toHaveCount(0);
+  await expect(getButton(page, '#2 Maple Court')).toBeInViewport({ ratio: 1 });
+  await expect(getColumnChip(page, 'Invoiced', 1)).toHaveAttribute('aria-selected', 'true');
+});

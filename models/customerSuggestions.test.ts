@@ -1,12 +1,11 @@
 import { buildCustomer } from '@/test/factories';
 
-import { sortCustomers } from './customers';
 import { suggestCustomers } from './customerSuggestions';
 
 const residents = ['Abel', 'Baker', 'Chen', 'Diaz', 'Evans'].map((name) =>
   buildCustomer({ name, address: '1 Smith Street' }),
 );
-const customers = sortCustomers([...residents, buildCustomer({ name: 'Smith' })]);
+const customers = [...residents, buildCustomer({ name: 'Smith' })];
 
 test('a name that starts with the query leads the five suggestions', () => {
   const names = suggestCustomers(customers, 'smith').map((customer) => customer.name);

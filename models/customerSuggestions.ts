@@ -1,13 +1,13 @@
-import { filterCustomers } from './customers';
+import { filterCustomers, sortCustomers } from './customers';
 import type { Customer } from './records';
 import { foldText } from './search';
 
 const SUGGESTION_LIMIT = 5;
 
 /** Returns the first few matches of `query`, led by the names that start with it. */
-export function suggestCustomers(sortedCustomers: readonly Customer[], query: string): Customer[] {
+export function suggestCustomers(customers: readonly Customer[], query: string): Customer[] {
   const prefix = foldText(query.trim());
-  const matches = filterCustomers(sortedCustomers, query);
+  const matches = sortCustomers(filterCustomers(customers, query));
   // Sorted names with a common prefix are adjacent, so only the first of them has to be found.
   const prefixIndex = matches.findIndex((customer) => foldText(customer.name).startsWith(prefix));
   const startIndex = Math.max(0, prefixIndex);

@@ -81,3 +81,9 @@ test('an edit of a job lists what was set and what was cleared', () => {
     },
   );
 });
+
+test('a new record that was edited afterwards has its current values', () => {
+  const task = buildTask({ title: 'Replace both valves' });
+  const { valueText } = describeChildChange('task', 'create', { title: 'Replace valve' }, task);
+  expect(valueText).toBe('Replace both valves');
+});

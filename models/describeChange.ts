@@ -57,7 +57,11 @@ export function describeChange(change: DescribedChange, context: ChangeContext):
   const storedValues = Object.entries(record).filter(
     ([name]) => IDENTIFYING_FIELDS.includes(name) || COMPANION_FIELDS.includes(name),
   );
-  const values = { ...Object.fromEntries(storedValues), ...fields };
+  // A new record is described as it is now, which includes later edits.
+  const values =
+    action === 'create'
+      ? { ...fields, ...record }
+      : { ...Object.fromEntries(storedValues), ...fields };
   const title = `${getEntityName(entity, context.labels)} ${VERBS[action]}`;
   const jobTitle = job ? describeJob(job, context.customersById.get(job.customerId)) : '';
   const valueText = joinDetails(...describeValues(values, action === 'update', context));

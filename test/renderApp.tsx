@@ -9,6 +9,10 @@ import { createFakeDeviceServices } from './createFakeDeviceServices';
 import { createFakeReminders } from './createFakeReminders';
 import { createTestSession, type TestSessionOptions } from './createTestSession';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),

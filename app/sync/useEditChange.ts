@@ -11,7 +11,8 @@ export function useEditChange(change: RejectedChange): (() => void) | null {
   const isOwner = useIsOwner();
   const { id, jobId, entity, action, rejection } = change;
   const isForbidden = ['permission_denied', 'owner_required'].includes(rejection.errorCode ?? '');
-  if (action === 'delete' || isForbidden) return null;
+  const isMissing = jobId === null && change.record === undefined;
+  if (action === 'delete' || isForbidden || isMissing) return null;
 
   const openTab = (screen: JobTabName) =>
     jobId === null ? null : () => navigation.navigate('JobDetail', { jobId, screen });

@@ -1,7 +1,9 @@
-import { openJob, pressButton, setOffline } from '../support/actions';
+import { getButton, openJob, openTab, pressButton, setOffline } from '../support/actions';
 import { captureMainScreen, captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createJobs, editJob, exceedLimitOffline } from '../support/jobActions';
+import { renderPhoto } from '../support/sampleImages';
+import { failUpload } from '../support/ticketActions';
 import { addMaterial, logTime } from '../support/worklogActions';
 
 test('sync status', async ({ company, openDevice }) => {
@@ -28,4 +30,16 @@ test('needs attention', async ({ company, openDevice }) => {
   await captureMainScreen(page, 'sync/needs-attention');
   await pressButton(page, 'Discard');
   await captureScreen(page, 'sync/discard');
+});
+
+test('failed upload', async ({ browser, company, openDevice }) => {
+  await company.createJob();
+  const page = await openDevice(company.user);
+  await openJob(page);
+  await openTab(page, 'Photos');
+  await failUpload(page, await renderPhoto(browser));
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Syncing');
+  await expect(getButton(page, 'Retry upload')).toBeVisible();
+  await captureScreen(page, 'sync/upload-failed');
 });

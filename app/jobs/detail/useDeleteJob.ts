@@ -24,8 +24,9 @@ export function useDeleteJob(job: Job): () => Promise<void> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await writer.deleteRecord('job', job.id);
+    // Leaving first keeps the deleted state from flashing during the transition.
     navigation.goBack();
+    await writer.deleteRecord('job', job.id);
     showToast({ message: `${labels.job.singular} ${jobNumber} deleted` });
   }).run;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,6 +8,8 @@ import type { TextInputHandle } from '@/components/ui/TextInput';
 import type { Form } from '@/hooks/useForm';
 import { useLabels } from '@/hooks/useLabels';
 import { useRecord } from '@/hooks/useRecord';
+import { useRecords } from '@/hooks/useRecords';
+import { suggestCustomers } from '@/models/customerSuggestions';
 import { getFirstLine } from '@/models/describeJob';
 import { isCreatingCustomer, type JobFormValues, replaceCustomer } from '@/models/jobForm';
 import type { Customer } from '@/models/records';
@@ -16,23 +18,24 @@ import { PickedCustomer } from './PickedCustomer';
 
 interface CustomerFieldsProps {
   form: Form<JobFormValues>;
-  suggestions: readonly Customer[];
   /** Called when the return key leaves the last of these fields. */
   onSubmitEditing: () => void;
 }
 
 /** One field that searches the customers, and creates one from a name that matches nobody. */
-export function CustomerFields({
-  form,
-  suggestions,
-  onSubmitEditing,
-}: CustomerFieldsProps): ReactElement {
+export function CustomerFields({ form, onSubmitEditing }: CustomerFieldsProps): ReactElement {
   const labels = useLabels();
   const phoneRef = useRef<TextInputHandle>(null);
   const emailRef = useRef<TextInputHandle>(null);
   const [hasStartedSearch, setHasStartedSearch] = useState(false);
   const pickedCustomer = useRecord('customer', form.values.customerId || null);
   const typedName = form.values.customerName.trim();
+  const customers = useRecords('customer');
+  const isSearching = hasStartedSearch && !pickedCustomer;
+  const suggestions = useMemo(
+    () => (isSearching ? suggestCustomers(customers, typedName) : []),
+    [customers, isSearching, typedName],
+  );
   const isCreating = isCreatingCustomer(form.values, suggestions.length > 0);
 
   function pickCustomer(customer: Customer | undefined): void {
@@ -57,7 +60,7 @@ export function CustomerFields({
         onFocus={() => setHasStartedSearch(true)}
         onSubmitEditing={() => phoneRef.current?.focus()}
       />
-      {!isCreating && hasStartedSearch && suggestions.length > 0 && (
+      {!isCreating && suggestions.length > 0 && (
         <RowGroup>
           {suggestions.map((customer) => (
             <ListRow

@@ -11,14 +11,15 @@ import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useForm } from '@/hooks/useForm';
 import { useLabels } from '@/hooks/useLabels';
 import { useRecord } from '@/hooks/useRecord';
+import { useRecords } from '@/hooks/useRecords';
 import { useStatuses } from '@/hooks/useStatuses';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { filterCustomers } from '@/models/customers';
 import { createJobValues, validateJob } from '@/models/jobForm';
 import { formatJobNumber } from '@/models/jobNumber';
 
 import { EmployeeField } from '../EmployeeField';
 import { CustomerFields } from './CustomerFields';
-import { useCustomerSuggestions } from './useCustomerSuggestions';
 import { useSaveJob } from './useSaveJob';
 
 export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
@@ -26,7 +27,7 @@ export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
   const { trackingEnabled } = useWorkspace();
   const job = useRecord('job', route.params?.jobId);
   const initialCustomer = useRecord('customer', route.params?.customerId);
-  const listSuggestions = useCustomerSuggestions();
+  const customers = useRecords('customer');
   const statuses = useStatuses();
   const addressRef = useRef<TextInputHandle>(null);
   const itemRef = useRef<TextInputHandle>(null);
@@ -34,7 +35,8 @@ export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
 
   const form = useForm({
     initialValues: createJobValues(job, initialCustomer, statuses[0]?.id ?? ''),
-    validate: (values) => validateJob(values, listSuggestions(values).length > 0, labels),
+    validate: (values) =>
+      validateJob(values, filterCustomers(customers, values.customerName).length > 0, labels),
     onSubmit: useSaveJob(route.params?.jobId),
   });
   const title = job
@@ -49,11 +51,7 @@ export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
           message={`This ${labels.job.lower} was deleted meanwhile. What you save is kept in case it is restored.`}
         />
       ) : null}
-      <CustomerFields
-        form={form}
-        suggestions={listSuggestions(form.values)}
-        onSubmitEditing={() => addressRef.current?.focus()}
-      />
+      <CustomerFields form={form} onSubmitEditing={() => addressRef.current?.focus()} />
       <TextField
         ref={addressRef}
         label={labels.address.singular}
