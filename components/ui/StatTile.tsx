@@ -17,7 +17,6 @@ interface StatTileProps {
 export function StatTile({ icon, title, value, note, onPress }: StatTileProps): ReactElement {
   return (
     <View style={styles.cell}>
-      {' '}
       <Card onPress={onPress} style={styles.tile}>
         <View style={styles.titleRow}>
           <Icon name={icon} size={17} color="primary" />
