@@ -59,5 +59,5 @@ export async function renderPdfPages(browser: Browser, pdf: Buffer): Promise<Buf
     { source: librarySource, bytes: [...pdf] },
   );
   await page.close();
-  return dataUris.map((dataUri) => Buffer.from(dataUri.split(',')[1], 'base64'));
+  return dataUris.map((dataUri) => Buffer.from(dataUri.split(',')[1]!, 'base64'));
 }

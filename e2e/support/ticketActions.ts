@@ -11,7 +11,7 @@ import { SIGNATURE_PATH } from './sampleImages';
 export async function uploadImage(company: Company, png: Buffer): Promise<string> {
   const body = new FormData();
   body.append('id', randomUUID());
-  body.append('file', new Blob([png], { type: 'image/png' }), 'image.png');
+  body.append('file', new Blob([new Uint8Array(png)], { type: 'image/png' }), 'image.png');
   const headers = { authorization: `Bearer ${company.accessToken}` };
   const response = await fetch(`${company.server.url}/photos`, { method: 'POST', headers, body });
   expect(response.ok).toBe(true);
@@ -48,7 +48,7 @@ export async function readImageSize(image: Locator): Promise<number[]> {
 export async function drawSignature(page: Page): Promise<void> {
   const pad = page.getByRole('img', { name: 'Signature pad' });
   await pad.hover();
-  const { x, y, height } = await pad.boundingBox();
+  const { x, y, height } = (await pad.boundingBox())!;
   const points = await page.evaluate((pathData) => {
     const path = document.createElementNS('http://www.w3.org/2000/svg', 'path');
     path.setAttribute('d', pathData);
@@ -68,7 +68,7 @@ export async function drawSignature(page: Page): Promise<void> {
 export async function printTicket(page: Page) {
   await pressButton(page, 'Print');
   const html = await page.locator('#printed-document').getAttribute('srcdoc');
-  return readPdf(await renderPdf(page.context().browser(), html));
+  return readPdf(await renderPdf(page.context().browser()!, html!));
 }
 
 /** Counts the files in the browser's stand-in for the phone's media directory. */
@@ -77,7 +77,7 @@ export function countStoredFiles(page: Page): Promise<number> {
     const getResult = (request: IDBRequest) =>
       new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const databases = await indexedDB.databases();
-    const name = databases.find((entry) => entry.name.startsWith('jobslip-media-'))?.name;
+    const name = databases.find((entry) => entry.name?.startsWith('jobslip-media-'))?.name;
     if (!name) return 0;
     const database = await getResult(indexedDB.open(name));
     return getResult(database.transaction('files').objectStore('files').count());
