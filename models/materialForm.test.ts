@@ -23,9 +23,22 @@ describe('validation', () => {
   });
 });
 
-test('a saved line reads back unchanged on a German phone', () => {
-  const line = { name: 'Kabel', quantity: '1.125', unit: 'm', unitPrice: '1250.5' };
-  expect(toMaterialFields(createMaterialValues(line, 'de-DE'), 'de-DE')).toEqual(line);
+test('a saved price is edited with the digits of the minor unit', () => {
+  expect(createMaterialValues({ ...VALUES, unitPrice: '28.9' }, 'USD', 'en-US').unitPrice).toBe(
+    '28.90',
+  );
+});
+
+test.each([
+  ['de-DE', 'EUR', '1250.5'],
+  ['de-DE', 'KWD', '1.25'],
+  ['ar-EG', 'KWD', '1.25'],
+  ['fa-IR', 'USD', '12.5'],
+  ['ja-JP', 'JPY', '0.0425'],
+  ['en-US', 'USD', '999999999.9999'],
+])('a saved line reads back unchanged in %s at %s %s', (locale, currency, unitPrice) => {
+  const line = { name: 'Kabel', quantity: '1.125', unit: 'm', unitPrice };
+  expect(toMaterialFields(createMaterialValues(line, currency, locale), locale)).toEqual(line);
 });
 
 describe('suggestions', () => {

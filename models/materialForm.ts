@@ -1,6 +1,8 @@
 import { MaterialLineFieldsSchema } from '@/services/api/generated/schemas.gen';
 
 import { getFieldErrors } from './formErrors';
+import { getMinorUnitDigits } from './money';
+import { formatNumber, MAX_DECIMALS } from './numberFormat';
 import { formatDecimalInput, parseDecimal } from './numberParser';
 import type { MaterialLine } from './records';
 import { createMatcher, foldText } from './search';
@@ -12,15 +14,27 @@ export type MaterialValues = Pick<MaterialLine, 'name' | 'quantity' | 'unit' | '
 
 export type MaterialSuggestion = Omit<MaterialValues, 'quantity'>;
 
+/** Returns the text for editing a price, with all digits of the minor unit: "28.90". */
+export function formatPriceInput(price: string, currency: string, locale: string): string {
+  const minimumFractionDigits = getMinorUnitDigits(currency);
+  const options = {
+    minimumFractionDigits,
+    maximumFractionDigits: MAX_DECIMALS.price,
+    useGrouping: false,
+  };
+  return formatNumber(Number(price), options, locale);
+}
+
 export function createMaterialValues(
   line: MaterialValues | undefined,
+  currency: string,
   locale: string,
 ): MaterialValues {
   return {
     name: line?.name ?? '',
     quantity: formatDecimalInput(line?.quantity ?? '1', locale),
     unit: line?.unit ?? '',
-    unitPrice: formatDecimalInput(line?.unitPrice ?? null, locale),
+    unitPrice: line ? formatPriceInput(line.unitPrice, currency, locale) : '',
   };
 }
 

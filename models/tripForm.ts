@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { addMinutes } from 'date-fns/addMinutes';
 import { max as getLatestDate } from 'date-fns/max';
 

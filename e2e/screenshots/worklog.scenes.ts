@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { addMember } from '../support/accountActions';
 import {
   getButton,
   getTextField,
@@ -15,6 +16,7 @@ import { test } from '../support/fixtures';
 import { openSetting } from '../support/settingsActions';
 import {
   createOpenWork,
+  createVehicle,
   fillTimeSheet,
   saveSheet,
   setStorageFull,
@@ -147,6 +149,33 @@ test('empty job tabs', async ({ company, openDevice }) => {
   }
   await pressButton(page, 'Log trip');
   await captureScreen(page, 'trips/no-vehicle');
+});
+
+test('a member’s limits, with long labels', async ({ company, openDevice }) => {
+  const member = await addMember(company);
+  const jobId = await company.createJob();
+  await company.saveRecord('timeEntry', {
+    jobId,
+    memberId: company.memberId,
+    date: '2026-01-05',
+    start: '2026-01-05T22:30:00Z',
+    end: '2026-01-06T01:00:00Z',
+    note: 'Night call-out: isolated the riser, drained the basement and fitted a temporary pump',
+  });
+  await company.renameLabel('trip', 'Journey to the customer site');
+  await company.renameLabel('vehicle', 'Company-owned service vehicle');
+  const page = await openDevice(member.user);
+  await openJob(page);
+  await openTab(page, /^Journey/);
+  await pressButton(page, /^Log journey/);
+  await captureScreen(page, 'trips/no-vehicle-member');
+  await createVehicle(company, 'Mercedes Sprinter, long wheelbase');
+  await getButton(page, /^Start journey/).waitFor();
+  await captureMainScreen(page, 'trips/long-labels');
+  await saveSheet(page, 'Close');
+  await openTab(page, 'Time');
+  await pressButton(page, /Night call-out/);
+  await captureScreen(page, 'time/not-allowed');
 });
 
 test('close out the day', async ({ company, openDevice }) => {

@@ -16,9 +16,13 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { pickEditedFields } from '@/models/formErrors';
-import { createMaterialValues, toMaterialFields, validateMaterial } from '@/models/materialForm';
+import {
+  createMaterialValues,
+  formatPriceInput,
+  toMaterialFields,
+  validateMaterial,
+} from '@/models/materialForm';
 import { formatMoney } from '@/models/money';
-import { formatDecimalInput } from '@/models/numberParser';
 import type { MaterialLine } from '@/models/records';
 import { calculateLineTotal } from '@/models/totals';
 
@@ -43,7 +47,7 @@ export function MaterialSheet({ jobId, line }: MaterialSheetProps): ReactElement
   const unitPriceRef = useRef<TextInputHandle>(null);
 
   const form = useForm({
-    initialValues: createMaterialValues(line, locale),
+    initialValues: createMaterialValues(line, currency, locale),
     validate: (values) => validateMaterial(values, locale),
     async onSubmit(values, initialValues) {
       const fields = toMaterialFields(values, locale);
@@ -80,7 +84,7 @@ export function MaterialSheet({ jobId, line }: MaterialSheetProps): ReactElement
         <MaterialSuggestions
           query={form.values.name}
           onPick={({ name, unit, unitPrice }) =>
-            form.setValues({ name, unit, unitPrice: formatDecimalInput(unitPrice, locale) })
+            form.setValues({ name, unit, unitPrice: formatPriceInput(unitPrice, currency, locale) })
           }
         />
       )}
