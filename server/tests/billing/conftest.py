@@ -3,6 +3,7 @@ from responses import RequestsMock
 
 from jobslip.billing.settings import BillingSettings
 from jobslip.billing.verifiers import create_billing_services
+from tests.billing.actions import submit_purchase
 from tests.billing.fake_app_store import FakeAppStore
 from tests.billing.fake_google_play import FakeGooglePlay
 
@@ -38,3 +39,11 @@ def google_play(requests_mock, configure_billing):
     store = FakeGooglePlay(requests_mock)
     configure_billing(**store.settings)
     return store
+
+
+@pytest.fixture
+def purchase_token(google_play, free_owner):
+    """The token of a purchase that has made `free_owner`'s workspace Pro for 30 days."""
+    token = google_play.sell_subscription(free_owner.workspace_id)
+    assert submit_purchase(free_owner, "googlePlay", token).status_code == 200
+    return token

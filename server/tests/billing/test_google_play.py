@@ -14,14 +14,6 @@ NOTIFICATION_PATH = "/billing/notifications/google-play"
 
 
 @pytest.fixture
-def purchase_token(google_play, free_owner):
-    """The token of a purchase that has made `free_owner`'s workspace Pro."""
-    token = google_play.sell_subscription(free_owner.workspace_id)
-    assert submit_purchase(free_owner, "googlePlay", token).status_code == 200
-    return token
-
-
-@pytest.fixture
 def push_notification(client, app):
     def send_push(notification, **claim_overrides):
         provider = app.state.auth.key_source

@@ -11,14 +11,6 @@ from tests.billing.actions import fetch_plan, pull_plan, restore_purchases, subm
 
 
 @pytest.fixture
-def purchase_token(google_play, free_owner):
-    """The token of a purchase that has made `free_owner`'s workspace Pro for 30 days."""
-    token = google_play.sell_subscription(free_owner.workspace_id)
-    assert submit_purchase(free_owner, "googlePlay", token).status_code == 200
-    return token
-
-
-@pytest.fixture
 def run_reconciliation(session_factory, app):
     def run_task():
         with session_factory() as session:
