@@ -17,6 +17,10 @@ _PAIRS_ON_ONE_LINE = {
 
 def list_addresses(values: dict[Column, str], names: set[str]) -> list[tuple[str, str]]:
     """Return `(heading, address)` for each address of a row, the preferred one first."""
+    if len(values) == 1:
+        [(column, text)] = values.items()
+        if column.part is Part.STREET and VALUE_SEPARATOR not in text:
+            return [(column.heading, text)]
     columns = sorted(values, key=lambda column: (column.rank, column.group, column.part.value))
     addresses = []
     for _, group in groupby(columns, key=lambda column: (column.rank, column.group)):

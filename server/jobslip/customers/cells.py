@@ -21,6 +21,8 @@ _INVISIBLE_CHARACTERS = re.compile(
 # The ways in which programs stop a spreadsheet from evaluating a cell: '=x, '0123 and ="0123".
 _TEXT_MARKER = re.compile(r"""^'(?='*\s*[=+@-]|[\d ()-]+$)|^="([^"]*)"$""")
 _MANGLED_NUMBER = re.compile(r"[+-]?\d+([.,]\d+)?E[+-]?\d+|-\d+|\d{4}-\d\d-\d\d", re.IGNORECASE)
+_PLAIN_PHONE = re.compile(r"[\d ()+-]+")
+_NON_DIGITS = re.compile(r"\D+")
 _PHONE_SEPARATOR = re.compile(rf"{VALUE_SEPARATOR}|[;,|/\n]| or ")
 # QuickBooks Online writes "Phone: 555-0100 Fax: 555-0101 Mobile: 555-0102" in one cell.
 _PHONE_LABEL = re.compile(r"(?=\b(?:Phone|Mobile|Fax):)")
@@ -52,7 +54,7 @@ def build_length_error(subject: str, max_length: int) -> InvalidRowError:
 
 
 def get_digits(text: str) -> str:
-    return re.sub(r"\D", "", text)
+    return _NON_DIGITS.sub("", text)
 
 
 def split_phones(text: str, column: Column) -> list[str]:
@@ -61,6 +63,8 @@ def split_phones(text: str, column: Column) -> list[str]:
             f"The spreadsheet turned {quote_text(column.heading)} into {quote_text(text)}, and "
             "digits were lost. Format the column as Text and type the number in again."
         )
+    if _PLAIN_PHONE.fullmatch(text):
+        return [text]
     if re.fullmatch(r"\d+\.0", text):
         return [text.removesuffix(".0")]
     phones: list[str] = []

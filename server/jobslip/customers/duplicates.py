@@ -15,6 +15,7 @@ from jobslip.customers.schemas import DuplicateRow, ImportedCustomer
 
 # The trailing digits are the same in the national and the international form of a number.
 COMPARED_PHONE_DIGITS = 8
+_IGNORED_CHARACTERS = re.compile(r"[\s.,'’-]+")
 
 
 class Identity(NamedTuple):
@@ -41,7 +42,7 @@ def build_identity(
 
 
 def _normalize_text(text: str) -> str:
-    return re.sub(r"[\s.,'’-]+", "", unicodedata.normalize("NFKC", text).casefold())
+    return _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKC", text).casefold())
 
 
 class _StoredIndex:

@@ -76,6 +76,8 @@ def _take_primary(
     entries: list[Entry], is_valid: Callable[[str], bool]
 ) -> tuple[str | None, list[Entry]]:
     """Return the first valid value, and the entries with any other value."""
+    if len(entries) == 1 and is_valid(entries[0][1]):
+        return entries[0][1], []
     primary = next((value for _, value in entries if is_valid(value)), None)
     captions_by_value = {value: caption for caption, value in entries if value != primary}
     return primary, [(caption, value) for value, caption in captions_by_value.items()]

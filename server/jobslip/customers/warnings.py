@@ -26,6 +26,9 @@ def list_warnings(table: Table, customers: list[ImportedCustomer]) -> Iterator[s
     customers_by_row = {customer.row_number: customer for customer in customers}
     rows = [row for row in table.rows if row.number in customers_by_row]
     for column in header.columns:
+        is_contact_column = column.field in (CustomerField.PHONE, CustomerField.EMAIL)
+        if not is_contact_column and column.part is not Part.POSTAL_CODE:
+            continue
         heading = quote_text(column.heading)
         if numeric_rows := [row for row in rows if _may_lack_leading_zero(row, column)]:
             example = quote_text(numeric_rows[0].get_cell(column.index))
