@@ -33,10 +33,10 @@ const SUMMARIES = {
     title: 'Some changes weren’t accepted',
     message: 'They stay on this phone until they go through or you discard them.',
   },
-  sending: {
+  pending: {
     icon: 'cloud-upload-outline',
     tone: 'primary',
-    title: 'Sending your changes',
+    title: 'Some changes are waiting',
     message: 'They’re saved on this phone, so you can keep working.',
   },
   synced: {
@@ -51,7 +51,7 @@ function getSummaryKey(status: SyncStatus): keyof typeof SUMMARIES {
   if (status.hasStorageError) return 'storageFull';
   if (!status.isOnline) return 'offline';
   if (status.rejectedChangeCount > 0) return 'rejected';
-  return status.pendingChangeCount > 0 ? 'sending' : 'synced';
+  return status.pendingChangeCount > 0 ? 'pending' : 'synced';
 }
 
 export function SyncSummaryCard(): ReactElement {

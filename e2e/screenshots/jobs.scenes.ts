@@ -31,8 +31,10 @@ test('board', async ({ openDevice }) => {
   await pressButton(page, 'Close');
 
   await searchJobs(page, '#10');
+  await expect(getButton(page, '1 match in Done')).toBeVisible();
   await captureScreen(page, 'board/match-elsewhere');
   await searchJobs(page, 'zebra');
+  await expect(getText(page, 'No matching jobs')).toBeVisible();
   await captureScreen(page, 'board/no-match');
   await pressButton(page, 'Clear search');
 

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -49,12 +49,16 @@ export function useColumnPager(
 
   // A rotation scrolls the view by itself. Those events are ignored until it is realigned.
   const alignedColumnWidth = useRef(columnWidth);
-  const realignColumns = useEffectEvent(() => {
-    selectColumn(selectedIndex);
-    alignedColumnWidth.current = columnWidth;
+  // A ref, because in React 19.2 `useEffectEvent` keeps its first closure in a `memo` component.
+  const realignColumns = useRef<() => void>(null);
+  useEffect(() => {
+    realignColumns.current = () => {
+      selectColumn(selectedIndex);
+      alignedColumnWidth.current = columnWidth;
+    };
   });
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => realignColumns());
+    const frameId = requestAnimationFrame(() => realignColumns.current?.());
     return () => cancelAnimationFrame(frameId);
   }, [columnWidth, columnCount]);
 
