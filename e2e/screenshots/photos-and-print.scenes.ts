@@ -75,9 +75,9 @@ test('signature and PDF preview', async ({ browser, company, openDevice }) => {
   await openJob(page);
 
   await pressButton(page, 'Signature');
-  await captureScreen(page, 'signature/empty');
+  await captureMainScreen(page, 'signature/empty');
   await drawSignature(page);
-  await captureMainScreen(page, 'signature/drawn');
+  await captureScreen(page, 'signature/drawn');
   await pressButton(page, 'Save');
   await pressButton(page, 'Signature');
   await expect(page.getByRole('alert')).toHaveCount(0);

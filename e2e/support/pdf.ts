@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import type { Browser } from '@playwright/test';
 import { extractImages, extractText, extractTextItems, getDocumentProxy } from 'unpdf';
 
-// PDF.js calls this method, which Node 20 lacks.
+// eslint-disable-next-line no-extend-native -- PDF.js calls this method, which Node 20 lacks.
 ArrayBuffer.prototype.transferToFixedLength ??= function (length) {
   return this.slice(0, length);
 };

@@ -37,7 +37,7 @@ export function PhotoPage({
 
   return (
     <View aria-hidden={!isCurrent} style={size}>
-      <ZoomableView {...size} isZoomed={isCurrent && isZoomed} onZoomChange={onZoomChange}>
+      <ZoomableView {...size} isZoomed={isZoomed} onZoomChange={onZoomChange}>
         {shownUri && (
           <FileImage
             uri={shownUri}

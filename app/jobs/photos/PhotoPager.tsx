@@ -23,14 +23,12 @@ export function PhotoPager({
   listRef,
 }: PhotoPagerProps): ReactElement {
   const labels = useLabels();
-  const [initialIndex] = useState(currentIndex);
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+  if (zoomedIndex !== null && zoomedIndex !== currentIndex) setZoomedIndex(null);
 
   function updateIndex(scrollOffset: number): void {
     const index = Math.round(scrollOffset / size.width);
-    if (index === currentIndex || !photos[index]) return;
-    setIsZoomed(false);
-    onIndexChange(index);
+    if (index !== currentIndex && photos[index]) onIndexChange(index);
   }
 
   return (
@@ -40,9 +38,9 @@ export function PhotoPager({
       tabIndex={0}
       horizontal
       pagingEnabled
-      scrollEnabled={!isZoomed}
+      scrollEnabled={zoomedIndex === null}
       showsHorizontalScrollIndicator={false}
-      initialScrollIndex={initialIndex}
+      initialScrollIndex={currentIndex}
       initialNumToRender={1}
       windowSize={3}
       getItemLayout={(_, index) => ({ index, length: size.width, offset: index * size.width })}
@@ -54,8 +52,8 @@ export function PhotoPager({
           accessibilityLabel={`${labels.photo.singular} ${index + 1}`}
           size={size}
           isCurrent={index === currentIndex}
-          isZoomed={isZoomed}
-          onZoomChange={setIsZoomed}
+          isZoomed={index === zoomedIndex}
+          onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? index : null)}
         />
       )}
     />

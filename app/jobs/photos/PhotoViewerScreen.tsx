@@ -48,6 +48,15 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
     if (!photo) navigation.goBack();
   }, [photo, navigation]);
 
+  function selectIndex(nextIndex: number): void {
+    setSelection({ id: photos[nextIndex]?.id ?? '', index: nextIndex });
+  }
+
+  function jumpToIndex(nextIndex: number): void {
+    selectIndex(nextIndex);
+    listRef.current?.scrollToIndex({ index: nextIndex, animated: false });
+  }
+
   const deletePhoto = useAction(async (photoId: string) => {
     const isConfirmed = await confirm({
       title: `Delete this ${labels.photo.lower}?`,
@@ -91,7 +100,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
             key={`${size.width} ${photos.length}`}
             photos={photos}
             currentIndex={index}
-            onIndexChange={(next) => setSelection({ id: photos[next]?.id ?? '', index: next })}
+            onIndexChange={selectIndex}
             size={size}
             listRef={listRef}
           />
@@ -106,7 +115,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
           color="paper"
           accessibilityLabel="Previous"
           isDisabled={index === 0}
-          onPress={() => listRef.current?.scrollToIndex({ index: index - 1 })}
+          onPress={() => jumpToIndex(index - 1)}
         />
         <PhotoCaption photo={photo} />
         <IconButton
@@ -114,7 +123,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
           color="paper"
           accessibilityLabel="Next"
           isDisabled={index === photos.length - 1}
-          onPress={() => listRef.current?.scrollToIndex({ index: index + 1 })}
+          onPress={() => jumpToIndex(index + 1)}
         />
       </View>
     </View>
