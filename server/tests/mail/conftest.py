@@ -4,9 +4,9 @@ from queue import Queue
 import pytest
 from aiosmtpd.controller import Controller
 
+from dev.production_server import find_free_port
 from jobslip.mail.broker import CeleryMailer
 from jobslip.mail.settings import BrokerSettings, SmtpSettings
-from tests.support.network import find_free_port
 
 
 class FakeMailbox:

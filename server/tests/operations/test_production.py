@@ -12,18 +12,19 @@ from sqlalchemy import make_url, text
 from websockets.exceptions import ConnectionClosed
 
 from dev.identity_provider import FakeIdentityProvider
-from jobslip.workspaces.lock import lock_workspace
-from tests.factories import build_change
-from tests.operations.deployment import (
+from dev.production_server import (
     COMMAND,
+    LOOPBACK,
     SERVER_DIRECTORY,
+    TIMEOUT_SECONDS,
     ProductionServer,
     build_environment,
     create_http_client,
-    open_socket,
-    receive_customer_ids,
 )
-from tests.support.network import LOOPBACK, TIMEOUT_SECONDS, TcpProxy, wait_until
+from jobslip.workspaces.lock import lock_workspace
+from tests.factories import build_change
+from tests.operations.deployment import open_socket, receive_customer_ids
+from tests.support.network import TcpProxy, wait_until
 
 
 @pytest.fixture(scope="module")
@@ -92,6 +93,16 @@ def test_requests_get_503_during_a_database_outage(deployment, remote_owner):
     deployment.database_proxy.end_outage()
 
     assert [response.json()["errorCode"] for response in responses] == ["service_unavailable"] * 2
+
+
+def test_first_pull_after_a_database_outage_succeeds(deployment, owner):
+    with create_http_client(deployment.servers[-1].port) as client:
+        single_worker_owner = replace(owner, client=client)
+        single_worker_owner.send_pull()
+        deployment.database_proxy.begin_outage()
+        deployment.database_proxy.end_outage()
+
+        assert single_worker_owner.send_pull().status_code == 200
 
 
 def test_live_updates_resume_after_a_database_outage(deployment, owner, remote_owner, sockets):

@@ -8,13 +8,7 @@ from contextlib import suppress
 
 import pytest
 
-LOOPBACK = "127.0.0.1"
-TIMEOUT_SECONDS = 60
-
-
-def find_free_port():
-    with socket.create_server((LOOPBACK, 0)) as server:
-        return server.getsockname()[1]
+from dev.production_server import LOOPBACK, TIMEOUT_SECONDS
 
 
 def wait_until(predicate):
