@@ -27,15 +27,16 @@ from jobslip.middleware import AccessLogMiddleware, BodyLimitMiddleware
 from jobslip.settings import Settings
 from jobslip.sync import router as sync
 from jobslip.sync.hub import StreamHub
+from jobslip.sync.read_pool import ReadPool
 from jobslip.sync.schemas import MAX_PUSH_BYTES
 from jobslip.workspaces import router as workspaces
 
 ROUTERS = (
+    sync.router,  # First, because routes are matched in order and these are the most frequent.
     health.router,
     auth_routes.router,
     invites.router,
     workspaces.router,
-    sync.router,
     media.router,
     billing_routes.router,
     customers.router,
@@ -52,10 +53,13 @@ MAX_BODY_BYTES_BY_PATH = {
 
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    app.state.session_semaphore = Semaphore(app.state.settings.database_pool_size)
-    app.state.stream_hub = StreamHub(app.state)
+    settings: Settings = app.state.settings
+    app.state.session_semaphore = Semaphore(settings.database_pool_size)
+    app.state.read_pool = ReadPool(settings.database_url)
+    app.state.stream_hub = StreamHub(settings.database_url, app.state.read_pool)
     async with app.state.stream_hub.run():
         yield
+    app.state.read_pool.close()
     close_connections(app.state.session_factory)
 
 
@@ -69,7 +73,7 @@ def create_app(
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         openapi_url=None,
-        telemetry={"auto_configure": False},
+        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
     app.state.settings = settings
     app.state.auth = auth

@@ -2,11 +2,12 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, Any
 
+import psycopg
 from anyio import CancelScope
 from fastapi import Depends
-from sqlalchemy import create_engine
+from sqlalchemy import Engine, create_engine, event
 from sqlalchemy.orm import Session, sessionmaker
 from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import State
@@ -14,15 +15,34 @@ from starlette.requests import HTTPConnection
 
 CONNECT_TIMEOUT_SECONDS = 5
 
+# Releases the workspace lock of a host that died in the middle of a transaction.
+_SET_IDLE_TIMEOUT = "SET idle_in_transaction_session_timeout = '2min'"
 
-def create_session_factory(database_url: str, *, pool_size: int = 5) -> sessionmaker[Session]:
+
+def create_database_engine(database_url: str, *, setup_sql: str, **options: Any) -> Engine:
+    """Create an engine that runs `setup_sql` once on each new connection."""
     engine = create_engine(
         database_url,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        **options,
+    )
+
+    @event.listens_for(engine, "connect")
+    def set_up_connection(connection: psycopg.Connection, _: object) -> None:
+        connection.execute(setup_sql.encode())
+        connection.commit()
+
+    return engine
+
+
+def create_session_factory(database_url: str, *, pool_size: int = 5) -> sessionmaker[Session]:
+    engine = create_database_engine(
+        database_url,
+        setup_sql=_SET_IDLE_TIMEOUT,
         pool_size=pool_size,
         max_overflow=5,
         pool_pre_ping=True,
-        hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
     return sessionmaker(engine, expire_on_commit=False)
 

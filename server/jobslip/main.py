@@ -1,5 +1,6 @@
 """The production entry: `python -m jobslip.main`."""
 
+import gc
 import os
 import sys
 
@@ -30,12 +31,15 @@ SETTINGS_CLASSES: tuple[type[BaseSettings], ...] = (
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(
+    app = create_app(
         settings=Settings(),
         auth=create_auth_services(AuthSettings()),
         mailer=CeleryMailer(BrokerSettings()),
         billing=create_billing_services(BillingSettings()),
     )
+    # Without this, every full collection walks all imported modules and stalls a request.
+    gc.freeze()
+    return app
 
 
 def list_settings_errors() -> list[str]:

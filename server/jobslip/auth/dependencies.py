@@ -7,7 +7,7 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from jobslip.auth.context import AuthServices
@@ -16,6 +16,11 @@ from jobslip.database import DatabaseSession
 from jobslip.enums import Role
 from jobslip.errors import ApiError, ErrorCode
 from jobslip.models import Member, User
+
+# Built once, because building a statement takes longer than running this one.
+_SELECT_MEMBERSHIP = select(Member.workspace_id, Member.id, Member.role).where(
+    Member.user_id == bindparam("user_id"), Member.active
+)
 
 
 @dataclass(frozen=True)
@@ -31,11 +36,7 @@ class Membership:
 
 
 def find_membership(session: Session, user_id: UUID) -> Membership | None:
-    row = session.execute(
-        select(Member.workspace_id, Member.id, Member.role).where(
-            Member.user_id == user_id, Member.active
-        )
-    ).one_or_none()
+    row = session.execute(_SELECT_MEMBERSHIP, {"user_id": user_id}).one_or_none()
     return Membership(user_id, row.workspace_id, row.id, row.role) if row else None
 
 

@@ -1,5 +1,6 @@
 """The record of applied change ids, which makes a replay harmless."""
 
+from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
@@ -11,31 +12,30 @@ from jobslip.models import AppliedChange
 
 RETENTION_PERIOD = timedelta(days=60)
 
-# The lateral join forces one primary key lookup per id, whatever the table's statistics say.
-_SELECT_IDS = text("""
-    SELECT change_id FROM json_array_elements_text(CAST(:ids AS json)) AS ids, LATERAL (
-        SELECT change_id FROM applied_changes
-        WHERE workspace_id = :workspace_id AND change_id = ids.value::uuid
-        LIMIT 1
-    ) AS applied
-""")
+# `ON CONFLICT` always uses the primary key. A lookup that was planned while the table was small
+# would scan the whole table for each id.
 _INSERT_IDS = text("""
     INSERT INTO applied_changes (workspace_id, change_id)
     SELECT :workspace_id, json_array_elements_text(CAST(:ids AS json))::uuid
+    ON CONFLICT DO NOTHING
+    RETURNING change_id
 """)
 
 
-def find_applied_change_ids(
-    session: Session, workspace_id: UUID, change_ids: list[UUID]
-) -> set[UUID]:
+def record_change_ids(session: Session, workspace_id: UUID, change_ids: list[UUID]) -> set[UUID]:
+    """Record `change_ids`, and return those that were not recorded before."""
     parameters = {"workspace_id": workspace_id, "ids": to_json(change_ids).decode()}
-    return set(session.scalars(_SELECT_IDS, parameters))
+    return set(session.scalars(_INSERT_IDS, parameters).all())
 
 
-def record_applied_change_ids(session: Session, workspace_id: UUID, change_ids: list[UUID]) -> None:
+def delete_change_ids(session: Session, workspace_id: UUID, change_ids: Collection[UUID]) -> None:
+    """Delete the ids of rejected changes, so that a retry of them is applied."""
     if change_ids:
-        parameters = {"workspace_id": workspace_id, "ids": to_json(change_ids).decode()}
-        session.execute(_INSERT_IDS, parameters)
+        session.execute(
+            delete(AppliedChange).where(
+                AppliedChange.workspace_id == workspace_id, AppliedChange.change_id.in_(change_ids)
+            )
+        )
 
 
 def prune_applied_changes(session: Session) -> None:

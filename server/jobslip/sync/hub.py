@@ -8,19 +8,17 @@ from collections.abc import AsyncIterator, Coroutine, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from dataclasses import dataclass, field
 from enum import IntEnum
+from functools import partial
 from uuid import UUID
 
 import psycopg
 import structlog
-from sqlalchemy import make_url, text
-from sqlalchemy.orm import Session
-from starlette.concurrency import run_in_threadpool
-from starlette.datastructures import State
+from sqlalchemy import make_url
 
-from jobslip.database import CONNECT_TIMEOUT_SECONDS, open_session
-from jobslip.errors import ApiError
+from jobslip.database import CONNECT_TIMEOUT_SECONDS
 from jobslip.field_types import MAX_SAFE_INTEGER
-from jobslip.sync.pull import Page, read_page
+from jobslip.sync.pull import read_page
+from jobslip.sync.read_pool import ReadPool
 from jobslip.workspaces.lock import NOTIFICATION_CHANNEL
 
 HEARTBEAT_SECONDS = 5.0
@@ -28,8 +26,6 @@ RETRY_DELAY_SECONDS = 1.0
 MAX_QUEUED_FRAME_COUNT = 100
 
 logger = structlog.get_logger()
-
-_SELECT_USER_IDS = text("SELECT user_id FROM members WHERE workspace_id = :id AND active")
 
 
 class CloseCode(IntEnum):
@@ -56,10 +52,10 @@ class Subscriber:
 class _Channel:
     """The subscribers of one workspace, and the task that reads frames for them."""
 
-    def __init__(self, state: State, workspace_id: UUID) -> None:
+    def __init__(self, read_pool: ReadPool, workspace_id: UUID) -> None:
         self.subscribers: set[Subscriber] = set()
         self.wakeup = asyncio.Event()
-        self._state = state
+        self._read_pool = read_pool
         self._workspace_id = workspace_id
         self._cursor = MAX_SAFE_INTEGER  # The first read is empty and finds the latest version.
 
@@ -80,14 +76,10 @@ class _Channel:
     async def _send_frame(self) -> None:
         # Copied first: whoever subscribes during the read may have joined after its snapshot.
         subscribers = list(self.subscribers)
-        async with open_session(self._state) as session:
-            page, user_ids = await run_in_threadpool(self._read_page_and_user_ids, session)
-            # Inside the block, because closing the session can fail.
-            self._deliver_page(page, subscribers, user_ids)
-
-    def _deliver_page(
-        self, page: Page | None, subscribers: list[Subscriber], user_ids: set[UUID]
-    ) -> None:
+        page = await self._read_pool.run_read(
+            partial(read_page, workspace_id=self._workspace_id, since=self._cursor)
+        )
+        user_ids = page.user_ids if page else ()
         frame = page.serialize_frame() if page else None
         for subscriber in subscribers:
             if frame and subscriber.user_id in user_ids:
@@ -99,20 +91,11 @@ class _Channel:
             if page.has_more:
                 self.wakeup.set()
 
-    def _read_page_and_user_ids(self, session: Session) -> tuple[Page | None, set[UUID]]:
-        try:
-            page = read_page(session, workspace_id=self._workspace_id, since=self._cursor)
-        except ApiError:
-            return None, set()  # The workspace does not exist.
-        # Read after the page, so that no row written after a removal reaches the removed member.
-        user_ids = set(session.scalars(_SELECT_USER_IDS, {"id": self._workspace_id}))
-        session.commit()  # A rollback would make psycopg discard its prepared statements.
-        return page, user_ids
-
 
 class StreamHub:
-    def __init__(self, state: State) -> None:
-        self._state = state
+    def __init__(self, database_url: str, read_pool: ReadPool) -> None:
+        self._database_url = database_url
+        self._read_pool = read_pool
         self._channels: dict[str, _Channel] = {}
         self._tasks: set[asyncio.Task[None]] = set()
 
@@ -129,7 +112,7 @@ class StreamHub:
         """Register a subscriber. The channel checks its membership before every frame."""
         key = str(workspace_id)
         if key not in self._channels:
-            self._channels[key] = _Channel(self._state, workspace_id)
+            self._channels[key] = _Channel(self._read_pool, workspace_id)
             self._start_task(self._channels[key].send_frames())
         channel = self._channels[key]
         subscriber = Subscriber(user_id)
@@ -149,7 +132,7 @@ class StreamHub:
         task.add_done_callback(self._tasks.discard)
 
     async def _listen_for_notifications(self) -> None:
-        url = make_url(self._state.settings.database_url).set(drivername="postgresql")
+        url = make_url(self._database_url).set(drivername="postgresql")
         while True:
             try:
                 async with await psycopg.AsyncConnection.connect(

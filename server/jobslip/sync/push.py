@@ -12,7 +12,7 @@ from jobslip.auth.dependencies import Membership
 from jobslip.clock import get_unix_ms
 from jobslip.errors import ApiError, ErrorCode
 from jobslip.models import Job, Member
-from jobslip.sync.applied_changes import find_applied_change_ids, record_applied_change_ids
+from jobslip.sync.applied_changes import delete_change_ids, record_change_ids
 from jobslip.sync.merge import apply_change
 from jobslip.sync.parsing import ParsedChange, parse_change
 from jobslip.sync.row_store import Model, RowStore
@@ -92,26 +92,26 @@ def _commit_batch(
     store = RowStore(lock)
     _load_rows(store, batch, caller)
     # The caller may have been removed while this request waited for the lock.
-    if not store.get_row(Member, caller.member_id)["active"]:
+    member = store.get_row(Member, caller.member_id)
+    if not member["active"] or member["user_id"] != caller.user_id:
         raise ApiError(ErrorCode.MEMBERSHIP_ENDED, f"member {caller.member_id} was removed")
 
     change_ids = [change.change_id for change in batch.values()]
-    known_ids = find_applied_change_ids(session, caller.workspace_id, change_ids)
-    new_ids: set[UUID] = set()
+    unapplied_ids = record_change_ids(session, caller.workspace_id, change_ids)
     outcome = _Outcome()
     for index, change in batch.items():
-        if change.change_id not in known_ids and change.change_id not in new_ids:
+        if change.change_id in unapplied_ids:
             try:
                 apply_change(store, change, caller)
             except ApiError as error:
                 outcome.errors[index] = error
                 continue
-            new_ids.add(change.change_id)
+            unapplied_ids.remove(change.change_id)
         if change.entity.model is Job and (job := store.find_row(Job, change.id)):
             outcome.job_numbers[str(change.id)] = job["number"]
 
     store.flush()
-    record_applied_change_ids(session, caller.workspace_id, list(new_ids))
+    delete_change_ids(session, caller.workspace_id, unapplied_ids)
     lock.commit()
     outcome.version = lock.latest_version
     return outcome

@@ -45,7 +45,7 @@ class RowStore:
         parameters = {"workspace_id": self.lock.workspace.id, "ids": to_json(missing_ids).decode()}
         result = self.lock.session.execute(_build_select(model), parameters)
         rows.update(dict.fromkeys(missing_ids))
-        rows.update((row.id, row._asdict()) for row in result)
+        rows.update((row.id, row._asdict()) for row in result.all())
 
     def find_row(self, model: Model, id: UUID) -> Row | None:
         if id not in self._rows[model]:

@@ -7,7 +7,7 @@ numbers, the job limit and the seat limit free of races.
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import bindparam, select, text
 from sqlalchemy.orm import Session
 
 from jobslip.errors import ApiError, ErrorCode
@@ -16,6 +16,12 @@ from jobslip.models.base import SyncedRow
 
 NOTIFICATION_CHANNEL = "workspace_changed"
 
+_LOCK_WORKSPACE = (
+    select(Workspace)
+    .where(Workspace.id == bindparam("workspace_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 _SAVE_COUNTERS = text(f"""
     UPDATE workspaces SET latest_version = :latest_version, last_job_number = :last_job_number
     WHERE id = :id
@@ -60,12 +66,7 @@ class WorkspaceLock:
 
 def lock_workspace(session: Session, workspace_id: UUID) -> WorkspaceLock:
     """Lock the workspace row until the transaction ends. Take one lock per transaction."""
-    workspace = session.scalar(
-        select(Workspace)
-        .where(Workspace.id == workspace_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    workspace = session.scalar(_LOCK_WORKSPACE, {"workspace_id": workspace_id})
     if workspace is None:
         raise ApiError(ErrorCode.MEMBERSHIP_ENDED, f"workspace {workspace_id} does not exist")
     return WorkspaceLock(session, workspace)
