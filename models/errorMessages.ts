@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@/services/api/generated';
+import type { ErrorCode } from '@/services/api/generated/types.gen';
 
 import type { Labels } from './labels';
 

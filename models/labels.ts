@@ -1,5 +1,5 @@
 import { DEFAULT_LABELS } from '@/constants/defaultLabels';
-import type { LabelKey, LabelRecord } from '@/services/api/generated';
+import type { LabelKey, LabelRecord } from '@/services/api/generated/types.gen';
 
 export interface LabelForms {
   singular: string;
@@ -31,6 +31,8 @@ export function createLabels(
   });
   return Object.fromEntries(entries);
 }
+
+export const CHANGE_NOUN = { lower: 'change', lowerPlural: 'changes' };
 
 /** Returns "1 job" or "3 jobs". */
 export function formatCount(

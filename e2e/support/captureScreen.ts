@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 export const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -12,7 +12,7 @@ const OTHER_VIEWPORTS = {
   tablet: { width: 1024, height: 768 },
 };
 
-async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+export async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.waitForTimeout(ANIMATION_MS);
   await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${fileName}.png`) });
 }

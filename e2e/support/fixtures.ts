@@ -7,6 +7,8 @@ import { signIn } from './actions';
 import { Company, type User } from './api';
 import { servePreview } from './servePreview';
 
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
+
 const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import Papa from 'papaparse';
 
 import { toCalendarDate, toClockTime } from '../dates';
