@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Card } from '@/components/ui/Card';
+import { PlainView } from '@/components/ui/PlainView';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useToday';
@@ -14,6 +15,7 @@ import { calculateHoursBars } from '@/models/reports/chart';
 import { formatRange } from '@/models/reports/period';
 
 const PLOT_HEIGHT = 96;
+const MAX_BAR_WIDTH = 56;
 const MAX_LABELLED_BAR_COUNT = 7;
 
 interface HoursChartProps extends DateRange {
@@ -53,12 +55,15 @@ export function HoursChart({ timeEntries, startDate, endDate }: HoursChartProps)
                 {formatDuration(bar.minutes)}
               </Text>
             )}
-            <View
-              style={[
-                styles.bar(bar.minutes > 0),
-                { height: Math.max(3, (PLOT_HEIGHT * bar.minutes) / maxMinutes) },
-              ]}
-            />
+            <PlainView
+              style={{
+                width: '100%',
+                maxWidth: MAX_BAR_WIDTH,
+                height: Math.max(3, (PLOT_HEIGHT * bar.minutes) / maxMinutes),
+              }}
+            >
+              <View style={styles.bar(bar.minutes > 0)} />
+            </PlainView>
             {hasLabels && (
               <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
                 {formatDate(bar.startDate, 'weekday', locale)}
@@ -90,8 +95,7 @@ const styles = StyleSheet.create((theme) => ({
   }),
   column: { flex: 1, alignItems: 'center', gap: 4 },
   bar: (hasHours: boolean) => ({
-    width: '100%',
-    maxWidth: 56,
+    flex: 1,
     borderRadius: 4,
     backgroundColor: hasHours ? theme.colors.primaryFill : theme.colors.border,
   }),

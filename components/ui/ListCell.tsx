@@ -1,5 +1,7 @@
 import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { View, ViewProps } from 'react-native';
+
+import { PlainView } from './PlainView';
 
 /**
  * The container of a list row. FlashList throws when a layout event arrives for an index that its
@@ -13,5 +15,5 @@ export function ListCell({ onLayout, ...props }: ViewProps & { ref?: Ref<View> }
       currentOnLayout.current = undefined;
     };
   }, [onLayout]);
-  return <View {...props} onLayout={(event) => currentOnLayout.current?.(event)} />;
+  return <PlainView {...props} onLayout={(event) => currentOnLayout.current?.(event)} />;
 }

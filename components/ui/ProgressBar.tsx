@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from '@/constants/theme';
 
+import { PlainView } from './PlainView';
+
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
@@ -26,7 +28,9 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill(color), { width: `${percent}%` }]} />
+      <PlainView style={{ width: `${percent}%` }}>
+        <View style={styles.fill(color)} />
+      </PlainView>
     </View>
   );
 }
