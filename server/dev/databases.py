@@ -14,19 +14,32 @@ def replace_database_name(database_url: str, database_name: str) -> str:
     return url.render_as_string(hide_password=False)
 
 
-def _execute_on_server(database_url: str, template: sql.SQL) -> None:
-    statement = template.format(sql.Identifier(make_url(database_url).database or ""))
+def _connect_to_server(database_url: str) -> psycopg.Connection:
     maintenance_url = replace_database_name(database_url, "postgres")
-    with psycopg.connect(maintenance_url, autocommit=True, connect_timeout=5) as connection:
-        connection.execute(statement)
+    return psycopg.connect(maintenance_url, autocommit=True, connect_timeout=5)
+
+
+def _get_database_name(database_url: str) -> str:
+    return make_url(database_url).database or ""
 
 
 def create_database(database_url: str) -> None:
     """Create the database unless it exists."""
     template = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-    with suppress(psycopg.errors.DuplicateDatabase):
-        _execute_on_server(database_url, template)
+    with suppress(psycopg.errors.DuplicateDatabase), _connect_to_server(database_url) as connection:
+        connection.execute(template.format(sql.Identifier(_get_database_name(database_url))))
 
 
 def drop_database(database_url: str) -> None:
-    _execute_on_server(database_url, sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+    """End this role's connections to the database, and drop it.
+
+    `WITH (FORCE)` fails for an unprivileged role while autovacuum is working in the database.
+    """
+    name = _get_database_name(database_url)
+    with _connect_to_server(database_url) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
