@@ -1,5 +1,6 @@
-"""Entry point of the worker: `celery --app jobslip.worker worker --beat`."""
+"""Entry point of `celery --app jobslip.worker worker`, and of its scheduler, `beat`."""
 
+import logging
 from functools import partial
 from uuid import UUID
 
@@ -16,8 +17,8 @@ from jobslip.mail.broker import SEND_MAIL_TASK_NAME
 from jobslip.mail.outbox import deliver_mail, list_due_mail_ids
 from jobslip.mail.settings import BrokerSettings, SmtpSettings
 from jobslip.mail.smtp import send_by_smtp
+from jobslip.pruning import prune_tables
 from jobslip.settings import DatabaseSettings
-from jobslip.sync.applied_changes import prune_applied_changes
 
 smtp_settings = SmtpSettings()
 billing = create_billing_services(BillingSettings())
@@ -32,6 +33,15 @@ app.conf.update(
     worker_prefetch_multiplier=1,
     broker_connection_max_retries=None,
 )
+
+
+def _remove_error_message(record: logging.LogRecord) -> bool:
+    """Celery's log line of a failed task has the exception's message, which may quote user data."""
+    record.msg = str(record.msg).replace(": %(exc)s", "")
+    return True
+
+
+logging.getLogger("celery.app.trace").addFilter(_remove_error_message)
 
 
 @setup_logging.connect
@@ -55,9 +65,9 @@ def publish_due_mail() -> None:
 
 
 @app.task
-def prune_change_ids() -> None:
+def prune_expired_rows() -> None:
     with session_factory() as session:
-        prune_applied_changes(session)
+        prune_tables(session)
 
 
 @app.task
@@ -70,4 +80,4 @@ app.add_periodic_task(
     RECONCILE_INTERVAL_SECONDS, reconcile_workspace_plans.s(), expires=RECONCILE_INTERVAL_SECONDS
 )
 app.add_periodic_task(smtp_settings.mail_scan_interval_seconds, publish_due_mail.s())
-app.add_periodic_task(crontab(hour=3, minute=0), prune_change_ids.s())
+app.add_periodic_task(crontab(minute=0), prune_expired_rows.s())

@@ -49,8 +49,9 @@ def erase_account(
     for workspace_id, role in memberships:
         if role == Role.OWNER:
             session.execute(delete(Workspace).where(Workspace.id == workspace_id))
-            session.commit()
+            # Before the commit: afterwards, a repeated request would not find the workspace.
             media_storage.delete_workspace_files(workspace_id)
+            session.commit()
         else:
             _detach_user(session, user_id=user.id, workspace_id=workspace_id)
     session.execute(delete(User).where(User.id == user.id))

@@ -21,7 +21,6 @@ NONCE_LIFETIME = timedelta(minutes=15)
 
 def issue_nonce(session: Session, *, code_challenge: str | None = None) -> str:
     nonce = generate_secret()
-    session.execute(delete(AppleNonce).where(AppleNonce.expires_at <= func.now()))
     session.add(
         AppleNonce(
             nonce_hash=hash_secret(nonce),

@@ -34,10 +34,10 @@ class AppleApi:
             form["redirect_uri"] = redirect_uri
         try:
             response = self._post_form("/auth/token", client_id, form).raise_for_status()
-        except httpx2.HTTPError as error:
+            return str(response.json()["refresh_token"])
+        except (httpx2.HTTPError, ValueError, KeyError) as error:
             logger.warning("apple_code_exchange_failed", error_type=type(error).__name__)
             return None
-        return str(response.json()["refresh_token"])
 
     def revoke_refresh_token(self, *, refresh_token: str, client_id: str) -> None:
         """Revoke refresh_token. Only a failure that a retry can fix raises."""

@@ -97,7 +97,6 @@ def _issue_sign_in_code(
     if code_challenge is None or code_challenge != state:
         raise ApiError(ErrorCode.INVALID_IDENTITY_TOKEN, "state does not belong to the nonce claim")
     code = generate_secret()
-    session.execute(delete(SignInCode).where(SignInCode.expires_at <= func.now()))
     session.add(
         SignInCode(
             code_hash=hash_secret(code),

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from json import JSONDecodeError
 from typing import Any, Protocol
 
 import jwt
@@ -69,9 +70,9 @@ def verify_id_token(
         # No client_id parameter: it would refuse Google's mobile tokens, whose azp is not aud.
         claims = CodeIDToken(token["payload"], token["header"], options)
         claims.validate(leeway=CLOCK_LEEWAY_SECONDS)
-    except jwt.PyJWKClientConnectionError as error:
+    except (jwt.PyJWKClientConnectionError, jwt.PyJWKSetError, JSONDecodeError, OSError) as error:
         raise ApiError(
-            ErrorCode.IDENTITY_PROVIDER_UNAVAILABLE, f"signing keys of {provider} are unreachable"
+            ErrorCode.IDENTITY_PROVIDER_UNAVAILABLE, f"signing keys of {provider} are unavailable"
         ) from error
     except (jwt.PyJWTError, JoseError) as error:
         raise ApiError(

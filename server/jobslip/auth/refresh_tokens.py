@@ -20,11 +20,6 @@ REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 
 
 def start_token_family(session: Session, *, user_id: UUID, settings: AuthSettings) -> TokenPair:
-    session.execute(
-        delete(RefreshToken).where(
-            RefreshToken.user_id == user_id, RefreshToken.expires_at <= func.now()
-        )
-    )
     return _issue_tokens(
         session, user_id=user_id, family_id=uuid4(), parent_id=None, settings=settings
     )

@@ -31,13 +31,14 @@ from jobslip.auth.schemas import (
     TokenPair,
 )
 from jobslip.auth.users import upsert_user
+from jobslip.concurrency import APPLE_CONCURRENCY_LIMIT, GOOGLE_CONCURRENCY_LIMIT
 from jobslip.database import DatabaseSession
 from jobslip.media.storage import MediaStorageDependency
 
 router = APIRouter(tags=["auth"])
 
 
-@router.post("/auth/google")
+@router.post("/auth/google", dependencies=[GOOGLE_CONCURRENCY_LIMIT])
 def sign_in_with_google(
     body: GoogleSignInRequest, session: DatabaseSession, auth: AuthServicesDependency
 ) -> TokenPair:
@@ -57,7 +58,7 @@ def create_apple_nonce(session: DatabaseSession) -> AppleNonceResponse:
     return AppleNonceResponse(nonce=issue_nonce(session))
 
 
-@router.post("/auth/apple")
+@router.post("/auth/apple", dependencies=[APPLE_CONCURRENCY_LIMIT])
 def sign_in_with_apple(
     body: AppleSignInRequest, session: DatabaseSession, auth: AuthServicesDependency
 ) -> TokenPair:
@@ -75,7 +76,12 @@ def start_apple_authorization(
     return start_authorization(session, code_challenge=body.code_challenge, settings=auth.settings)
 
 
-@router.post("/auth/apple/callback", status_code=303, response_class=RedirectResponse)
+@router.post(
+    "/auth/apple/callback",
+    status_code=303,
+    response_class=RedirectResponse,
+    dependencies=[APPLE_CONCURRENCY_LIMIT],
+)
 def complete_apple_authorization(
     form: Annotated[AppleCallbackForm, Form()],
     session: DatabaseSession,
@@ -110,7 +116,7 @@ def get_account(user: CurrentUser, session: DatabaseSession) -> Account:
     return read_account(session, user)
 
 
-@router.delete("/me", status_code=204)
+@router.delete("/me", status_code=204, dependencies=[APPLE_CONCURRENCY_LIMIT])
 def delete_account(
     user: CurrentUser,
     session: DatabaseSession,

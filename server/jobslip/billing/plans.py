@@ -11,8 +11,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from jobslip.enums import Plan
-from jobslip.models import Workspace
-from jobslip.models.purchase import Purchase
+from jobslip.models import Purchase, Workspace
 from jobslip.workspaces.limits import FREE_SEAT_LIMIT, PRO_SEAT_LIMIT
 from jobslip.workspaces.lock import WorkspaceLock, lock_workspace
 

@@ -1,4 +1,7 @@
-"""Records what a store reports about a purchase. No store is called inside a transaction."""
+"""Records what a store reports about a purchase.
+
+Each commit without a write ends a read, so that no store is called inside a transaction.
+"""
 
 from datetime import UTC, datetime
 from uuid import UUID
@@ -11,8 +14,7 @@ from jobslip.billing.context import BillingServices
 from jobslip.billing.plans import update_store_plan
 from jobslip.billing.store import Store, Subscription, build_purchase_error
 from jobslip.errors import ApiError, ErrorCode
-from jobslip.models import Workspace
-from jobslip.models.purchase import Purchase
+from jobslip.models import Purchase, Workspace
 from jobslip.workspaces.lock import lock_workspace
 
 logger = structlog.get_logger()
@@ -102,16 +104,26 @@ def _save_subscription(
     if purchase.checked_at <= checked_at:
         purchase.checked_at = checked_at
         purchase.expires_at = subscription.expires_at or min(purchase.expires_at, checked_at)
-    if subscription.is_active and subscription.replaced_purchase_id is not None:
-        replaced_purchase = session.get(Purchase, (store, subscription.replaced_purchase_id))
-        if replaced_purchase is not None:
-            replaced_purchase.is_replaced = True
     update_store_plan(lock)
     lock.commit()
 
+    if subscription.is_active and subscription.replaced_purchase_id is not None:
+        _retire_purchase(session, store, subscription.replaced_purchase_id)
     if subscription.is_active and subscription.needs_acknowledgement:
         _acknowledge_purchase(billing, store, subscription.purchase_id)
     return subscription.is_active and not purchase.is_replaced
+
+
+def _retire_purchase(session: Session, store: Store, purchase_id: str) -> None:
+    """End a replaced purchase, which can belong to another workspace than its replacement."""
+    purchase = session.get(Purchase, (store, purchase_id))
+    if purchase is None:
+        session.commit()
+        return
+    lock = lock_workspace(session, purchase.workspace_id)
+    purchase.is_replaced = True
+    update_store_plan(lock)
+    lock.commit()
 
 
 def _acknowledge_purchase(billing: BillingServices, store: Store, purchase_id: str) -> None:

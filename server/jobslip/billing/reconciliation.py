@@ -11,8 +11,7 @@ from jobslip.billing.plans import update_store_plan
 from jobslip.billing.purchases import refresh_purchase
 from jobslip.billing.store import Store
 from jobslip.errors import ApiError
-from jobslip.models import Workspace
-from jobslip.models.purchase import Purchase
+from jobslip.models import Purchase, Workspace
 from jobslip.workspaces.lock import lock_workspace
 
 RECONCILE_INTERVAL_SECONDS = 60

@@ -13,6 +13,7 @@ from jobslip.billing.schemas import (
 )
 from jobslip.billing.service import handle_notification, read_plan, require_pubsub_token
 from jobslip.billing.store import Store
+from jobslip.concurrency import STORE_CONCURRENCY_LIMIT
 from jobslip.database import DatabaseSession
 
 router = APIRouter(prefix="/billing", tags=["billing"])
@@ -31,7 +32,7 @@ def get_plan(owner: CurrentOwner, session: DatabaseSession, billing: Billing) ->
     return read_plan(session, billing.settings, owner.workspace_id)
 
 
-@router.post("/purchases")
+@router.post("/purchases", dependencies=[STORE_CONCURRENCY_LIMIT])
 def submit_purchase(
     body: PurchaseRequest, owner: CurrentOwner, session: DatabaseSession, billing: Billing
 ) -> PlanDetails:
@@ -42,7 +43,7 @@ def submit_purchase(
     return read_plan(session, billing.settings, owner.workspace_id)
 
 
-@router.post("/restore")
+@router.post("/restore", dependencies=[STORE_CONCURRENCY_LIMIT])
 def restore_purchases(
     owner: CurrentOwner, session: DatabaseSession, billing: Billing
 ) -> PlanDetails:
@@ -51,7 +52,7 @@ def restore_purchases(
     return read_plan(session, billing.settings, owner.workspace_id)
 
 
-@router.post("/notifications/app-store", status_code=204)
+@router.post("/notifications/app-store", status_code=204, dependencies=[STORE_CONCURRENCY_LIMIT])
 def receive_app_store_notification(
     body: AppStoreNotification, session: DatabaseSession, billing: Billing
 ) -> None:
@@ -59,7 +60,7 @@ def receive_app_store_notification(
     handle_notification(session, billing, store=Store.APP_STORE, payload=body.signed_payload)
 
 
-@router.post("/notifications/google-play", status_code=204)
+@router.post("/notifications/google-play", status_code=204, dependencies=[STORE_CONCURRENCY_LIMIT])
 def receive_google_play_notification(
     body: GooglePlayNotification,
     credentials: BearerCredentials,

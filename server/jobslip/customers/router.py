@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Form, UploadFile
 
 from jobslip.auth.dependencies import CurrentOwner
+from jobslip.concurrency import IMPORT_CONCURRENCY_LIMIT
 from jobslip.customers.schemas import ImportMode, ImportReport
 from jobslip.customers.service import run_import
 from jobslip.database import DatabaseSession
@@ -10,7 +11,7 @@ from jobslip.database import DatabaseSession
 router = APIRouter(prefix="/customers", tags=["customers"])
 
 
-@router.post("/import")
+@router.post("/import", dependencies=[IMPORT_CONCURRENCY_LIMIT])
 def import_customers(
     file: UploadFile,
     caller: CurrentOwner,

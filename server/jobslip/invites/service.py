@@ -8,6 +8,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from jobslip.auth.dependencies import Membership
+from jobslip.clock import get_unix_ms
 from jobslip.enums import InviteState, Plan, Role
 from jobslip.errors import ApiError, ErrorCode
 from jobslip.invites.codes import generate_invite_code, hash_invite_code
@@ -40,14 +41,14 @@ def issue_invite(
         require_free_seat(session, lock.workspace)
     increment_rate_counter(session, INVITES_PER_WORKSPACE, owner.workspace_id)
 
-    member = member or Member(id=uuid4(), workspace_id=owner.workspace_id, role=Role.MEMBER)
+    member = member or Member(
+        id=uuid4(), workspace_id=owner.workspace_id, role=Role.MEMBER, field_timestamps={}
+    )
     took_seat_earlier = _delete_invite(session, member)
-    member.name = request.name
-    member.email = request.email
+    _edit_member(member, name=request.name, email=request.email, active=True)
     if request.hourly_rate is not None:
-        member.hourly_rate = Decimal(request.hourly_rate)
+        _edit_member(member, hourly_rate=Decimal(request.hourly_rate))
     member.user_id = None
-    member.active = True
     member.invite_state = InviteState.PENDING
     lock.mark_changed(member)
     session.flush()
@@ -93,7 +94,8 @@ def cancel_invite(session: Session, *, workspace_id: UUID, member_id: UUID) -> N
         raise ApiError(
             ErrorCode.INVALID_INVITE, f"member {member_id} has no pending invite", field="memberId"
         )
-    member.active = not _delete_invite(session, member)
+    if _delete_invite(session, member):
+        _edit_member(member, active=False)
     member.invite_state = InviteState.REVOKED
     lock.mark_changed(member)
     lock.commit()
@@ -134,6 +136,13 @@ def _find_invitee(
     if member.active and member.user_id is not None:
         raise ApiError(ErrorCode.ALREADY_INVITED, f"member {member.id} has a login", "memberId")
     return member
+
+
+def _edit_member(member: Member, **values: object) -> None:
+    """Set columns that sync also writes, with timestamps so that an older offline edit loses."""
+    for column, value in values.items():
+        setattr(member, column, value)
+    member.field_timestamps = member.field_timestamps | dict.fromkeys(values, get_unix_ms())
 
 
 def _delete_invite(session: Session, member: Member) -> bool:

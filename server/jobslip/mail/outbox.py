@@ -8,7 +8,8 @@ import structlog
 from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.orm import Session
 
-from jobslip.models import OutboxMail
+from jobslip.invites.queries import select_open_invites
+from jobslip.models import Invite, OutboxMail
 
 # Longer than an SMTP exchange can take, so a second worker never repeats an attempt in progress.
 FIRST_RETRY_DELAY = timedelta(minutes=1)
@@ -69,4 +70,5 @@ def _build_due_conditions() -> list[ColumnElement[bool]]:
         ~OutboxMail.has_failed,
         OutboxMail.next_attempt_at <= func.now(),
         OutboxMail.expires_at > func.now(),
+        select_open_invites().where(Invite.id == OutboxMail.invite_id).exists(),
     ]

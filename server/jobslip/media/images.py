@@ -3,7 +3,6 @@
 import struct
 from dataclasses import dataclass
 from io import BytesIO
-from threading import BoundedSemaphore
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
@@ -16,9 +15,6 @@ JPEG_QUALITY = 85
 # Ordered by size, because each variant is reduced from the one before.
 MAX_EDGE_PIXELS = {PhotoVariant.FULL: 2000, PhotoVariant.THUMBNAIL: 400}
 
-# A decoded image of `MAX_PIXEL_COUNT` takes 200 MB.
-_decoding_semaphore = BoundedSemaphore(2)
-
 
 @dataclass(frozen=True)
 class EncodedImage:
@@ -29,7 +25,7 @@ class EncodedImage:
 def encode_image(file: BinaryIO) -> EncodedImage:
     """Encode each variant upright, as PNG if `file` is a PNG and otherwise as JPEG."""
     try:
-        with _decoding_semaphore, Image.open(file, formats=["JPEG", "PNG"]) as source:
+        with Image.open(file, formats=["JPEG", "PNG"]) as source:
             if source.width * source.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
             image_format = "PNG" if source.format == "PNG" else "JPEG"

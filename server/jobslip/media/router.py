@@ -5,6 +5,7 @@ from fastapi import APIRouter, Form, UploadFile
 from fastapi.responses import FileResponse
 
 from jobslip.auth.dependencies import CurrentMember
+from jobslip.concurrency import UPLOAD_CONCURRENCY_LIMIT
 from jobslip.database import DatabaseSession
 from jobslip.errors import ApiError, ErrorCode
 from jobslip.media.schemas import PhotoVariant, UploadPhotoResponse
@@ -15,7 +16,7 @@ from jobslip.models import MediaFile
 router = APIRouter(prefix="/photos", tags=["media"])
 
 
-@router.post("")
+@router.post("", dependencies=[UPLOAD_CONCURRENCY_LIMIT])
 def upload_photo(
     id: Annotated[UUID, Form()],
     file: UploadFile,

@@ -1,14 +1,16 @@
 from typing import BinaryIO
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from jobslip.errors import ApiError, ErrorCode
 from jobslip.field_types import MEDIA_URL_PREFIX
 from jobslip.media.images import encode_image
 from jobslip.media.schemas import PhotoVariant
 from jobslip.media.storage import MediaStorage
-from jobslip.models import MediaFile
+from jobslip.models import MediaFile, Workspace
 
 
 def store_upload(
@@ -16,6 +18,7 @@ def store_upload(
 ) -> str:
     """Store `file` unless `media_id` is stored already, and return its URL."""
     image = encode_image(file)
+    _prevent_workspace_deletion(session, workspace_id)
     # A concurrent upload of the same id waits here until this transaction ends.
     inserted_id = session.scalar(
         insert(MediaFile)
@@ -29,3 +32,10 @@ def store_upload(
             storage.write_file(workspace_id, media_id, variant, image.variants[variant])
     session.commit()
     return f"{MEDIA_URL_PREFIX}{media_id}"
+
+
+def _prevent_workspace_deletion(session: Session, workspace_id: UUID) -> None:
+    """Take the lock that delays a deletion but no push, so that no file outlives its workspace."""
+    query = select(Workspace.id).where(Workspace.id == workspace_id)
+    if session.scalar(query.with_for_update(read=True, key_share=True)) is None:
+        raise ApiError(ErrorCode.MEMBERSHIP_ENDED, f"workspace {workspace_id} does not exist")

@@ -1,11 +1,15 @@
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import func, select
 
+from jobslip.media import service as media_service
 from jobslip.media.storage import MediaStorage
 from jobslip.models import Base
 from tests.invites.requests import send_invite
+from tests.support.records import create_all_records, send_upload, upload_image
+from tests.support.responses import get_response_error
 
 
 def delete_account(actor):
@@ -53,7 +57,7 @@ def test_tokens_of_deleted_user_are_refused(client, build_claims, sign_in):
 
 
 def test_owner_deletion_leaves_no_data_of_the_workspace(owner, member, session):
-    member.save_record("task", {"jobId": owner.create_job(), "title": "Drain tank", "order": 1})
+    create_all_records(owner)
     send_invite(owner).raise_for_status()
 
     assert delete_account(owner).status_code == 204
@@ -84,6 +88,28 @@ def test_owner_deletion_removes_only_its_own_files(owner, other_owner, settings)
     assert directory_names == [str(other_owner.workspace_id)]
 
 
+def test_repeated_deletion_removes_the_files_that_a_failure_left(owner, settings):
+    upload_image(owner)
+    with patch.object(MediaStorage, "delete_workspace_files", side_effect=OSError):
+        delete_account(owner)
+
+    delete_account(owner)
+
+    assert list(settings.media_directory.iterdir()) == []
+
+
+def test_upload_that_overlaps_the_owners_deletion_is_refused(owner, member, monkeypatch):
+    encode_image = media_service.encode_image
+
+    def delete_owner_and_encode(file):
+        delete_account(owner)
+        return encode_image(file)
+
+    monkeypatch.setattr(media_service, "encode_image", delete_owner_and_encode)
+
+    assert get_response_error(send_upload(member)) == (403, "membership_ended")
+
+
 def test_deletion_revokes_the_apple_token(client, apple_headers, identity_provider):
     client.delete("/me", headers=apple_headers)
 
@@ -104,7 +130,10 @@ def test_refused_revocation_does_not_block_the_deletion(client, apple_headers, i
     assert client.delete("/me", headers=apple_headers).status_code == 204
 
 
-def test_failed_code_exchange_does_not_block_the_sign_in(build_claims, sign_in, identity_provider):
-    identity_provider.apple_server.failure_status_code = 503
+@pytest.mark.parametrize("status_code", [503, 200], ids=["outage", "empty body"])
+def test_failed_code_exchange_does_not_block_the_sign_in(
+    build_claims, sign_in, identity_provider, status_code
+):
+    identity_provider.apple_server.failure_status_code = status_code
 
     assert sign_in("apple", build_claims("apple"), authorizationCode="code-1").status_code == 200

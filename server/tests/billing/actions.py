@@ -18,7 +18,3 @@ def pull_plan(actor):
     """Return the plan and the seat limit as a phone pulls them."""
     [workspace] = actor.pull_records("workspace")
     return workspace["plan"], workspace["seatLimit"]
-
-
-def get_error(response):
-    return response.status_code, response.json().get("errorCode")

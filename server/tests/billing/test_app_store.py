@@ -6,9 +6,10 @@ from requests import ConnectTimeout
 
 from jobslip.billing.verifiers import APPLE_ROOT_CERTIFICATE
 from jobslip.clock import convert_to_datetime, get_unix_ms
-from tests.billing.actions import get_error, pull_plan, restore_purchases, submit_purchase
+from tests.billing.actions import pull_plan, restore_purchases, submit_purchase
 from tests.billing.certificates import CertificateChain
 from tests.billing.fake_app_store import DAY_MS
+from tests.support.responses import get_response_error
 
 NOTIFICATION_PATH = "/billing/notifications/app-store"
 
@@ -39,7 +40,7 @@ def test_receipt_from_another_root_is_refused(app_store, free_owner, receipt):
 
     response = submit_purchase(free_owner, "appStore", other_receipt)
 
-    assert get_error(response) == (422, "invalid_purchase")
+    assert get_response_error(response) == (422, "invalid_purchase")
 
 
 @pytest.mark.parametrize(
@@ -50,7 +51,7 @@ def test_receipt_with_invalid_certificate_is_refused(app_store, free_owner, rece
 
     response = submit_purchase(free_owner, "appStore", invalid_receipt)
 
-    assert get_error(response) == (422, "invalid_purchase")
+    assert get_response_error(response) == (422, "invalid_purchase")
 
 
 @pytest.mark.parametrize(
@@ -71,25 +72,34 @@ def test_transaction_with_unexpected_claim_is_refused(app_store, free_owner, cla
 
     response = submit_purchase(free_owner, "appStore", receipt)
 
-    assert get_error(response) == (422, "invalid_purchase")
+    assert get_response_error(response) == (422, "invalid_purchase")
     assert pull_plan(free_owner) == ("free", 1)
 
 
 def test_malformed_receipt_is_refused(app_store, free_owner):
-    assert get_error(submit_purchase(free_owner, "appStore", "a.b.c")) == (422, "invalid_purchase")
+    assert get_response_error(submit_purchase(free_owner, "appStore", "a.b.c")) == (
+        422,
+        "invalid_purchase",
+    )
 
 
 def test_transaction_unknown_to_the_store_is_refused(app_store, free_owner, receipt):
     app_store.transaction["originalTransactionId"] = "2000"
 
-    assert get_error(submit_purchase(free_owner, "appStore", receipt)) == (422, "invalid_purchase")
+    assert get_response_error(submit_purchase(free_owner, "appStore", receipt)) == (
+        422,
+        "invalid_purchase",
+    )
 
 
 @pytest.mark.parametrize("status", [2, 3, 5, 99])
 def test_valid_receipt_of_inactive_subscription_is_refused(app_store, free_owner, receipt, status):
     app_store.status = status
 
-    assert get_error(submit_purchase(free_owner, "appStore", receipt)) == (422, "invalid_purchase")
+    assert get_response_error(submit_purchase(free_owner, "appStore", receipt)) == (
+        422,
+        "invalid_purchase",
+    )
 
 
 def test_sandbox_purchase_grants_pro_when_enabled(app_store, configure_billing, free_owner):
@@ -127,7 +137,7 @@ def test_grace_period_extends_pro(app_store, subscriber):
 def test_store_outage_keeps_pro(app_store, subscriber, failure):
     app_store.failure = failure
 
-    assert get_error(restore_purchases(subscriber)) == (503, "service_unavailable")
+    assert get_response_error(restore_purchases(subscriber)) == (503, "service_unavailable")
     assert pull_plan(subscriber) == ("pro", 25)
 
 
@@ -178,4 +188,4 @@ def test_notification_without_transaction_is_accepted(app_store, client):
 def test_notification_of_another_app_is_refused(app_store, client, data):
     response = client.post(NOTIFICATION_PATH, json=app_store.build_notification("REFUND", **data))
 
-    assert get_error(response) == (422, "invalid_purchase")
+    assert get_response_error(response) == (422, "invalid_purchase")

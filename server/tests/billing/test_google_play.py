@@ -2,13 +2,15 @@ import pytest
 from requests import ConnectTimeout
 
 from dev.identity_provider import IdentityTokenRequest
-from tests.billing.actions import get_error, pull_plan, restore_purchases, submit_purchase
+from jobslip.enums import Plan
+from tests.billing.actions import pull_plan, restore_purchases, submit_purchase
 from tests.billing.fake_google_play import (
     PUSH_AUDIENCE,
     PUSH_EMAIL,
     build_line_items,
     build_notification,
 )
+from tests.support.responses import get_response_error
 
 NOTIFICATION_PATH = "/billing/notifications/google-play"
 
@@ -51,19 +53,25 @@ def test_paid_subscription_grants_pro(google_play, free_owner, state):
 def test_subscription_without_entitlement_is_refused(google_play, free_owner, fields):
     token = google_play.sell_subscription(free_owner.workspace_id, **fields)
 
-    assert get_error(submit_purchase(free_owner, "googlePlay", token)) == (422, "invalid_purchase")
+    assert get_response_error(submit_purchase(free_owner, "googlePlay", token)) == (
+        422,
+        "invalid_purchase",
+    )
     assert pull_plan(free_owner) == ("free", 1)
 
 
 def test_unknown_token_is_refused(google_play, free_owner):
     response = submit_purchase(free_owner, "googlePlay", "unknown")
 
-    assert get_error(response) == (422, "invalid_purchase")
+    assert get_response_error(response) == (422, "invalid_purchase")
 
 
 @pytest.mark.parametrize("token", ["..", "a/b", "a?b", "a" * 2001], ids=lambda token: token[:5])
 def test_malformed_token_is_not_sent_to_the_store(google_play, free_owner, requests_mock, token):
-    assert get_error(submit_purchase(free_owner, "googlePlay", token)) == (422, "invalid_purchase")
+    assert get_response_error(submit_purchase(free_owner, "googlePlay", token)) == (
+        422,
+        "invalid_purchase",
+    )
     assert len(requests_mock.calls) == 0
 
 
@@ -94,8 +102,19 @@ def test_replaced_purchase_stops_granting_pro(google_play, free_owner, purchase_
 
     response = submit_purchase(free_owner, "googlePlay", purchase_token)
 
-    assert get_error(response) == (422, "invalid_purchase")
+    assert get_response_error(response) == (422, "invalid_purchase")
     assert pull_plan(free_owner) == ("free", 1)
+
+
+def test_purchase_replaced_for_another_workspace_stops_granting_pro(
+    google_play, factory, free_owner, purchase_token
+):
+    buyer = factory.create_owner(plan=Plan.FREE)
+    token = google_play.sell_subscription(buyer.workspace_id, linkedPurchaseToken=purchase_token)
+
+    submit_purchase(buyer, "googlePlay", token)
+
+    assert (pull_plan(free_owner), pull_plan(buyer)) == (("free", 1), ("pro", 25))
 
 
 @pytest.mark.parametrize(
@@ -127,7 +146,7 @@ def test_resubscription_in_the_play_store_grants_pro(
 def test_store_outage_keeps_pro(google_play, free_owner, purchase_token, failure):
     google_play.failure = failure
 
-    assert get_error(restore_purchases(free_owner)) == (503, "service_unavailable")
+    assert get_response_error(restore_purchases(free_owner)) == (503, "service_unavailable")
     assert pull_plan(free_owner) == ("pro", 25)
 
 
@@ -150,7 +169,10 @@ def test_unrelated_notification_is_ignored(google_play, push_notification, reque
 
 
 def test_malformed_notification_is_refused(google_play, push_notification):
-    assert get_error(push_notification({"message": {"data": "abc"}})) == (422, "invalid_purchase")
+    assert get_response_error(push_notification({"message": {"data": "abc"}})) == (
+        422,
+        "invalid_purchase",
+    )
 
 
 @pytest.mark.parametrize("claims", [{"aud": "other"}, {"email": "other@jobslip.example"}], ids=str)

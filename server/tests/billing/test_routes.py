@@ -2,11 +2,11 @@ import pytest
 
 from tests.billing.actions import (
     fetch_plan,
-    get_error,
     pull_plan,
     restore_purchases,
     submit_purchase,
 )
+from tests.support.responses import get_response_error
 
 
 def submit_fake_purchase(actor, workspace_id=None):
@@ -53,7 +53,7 @@ def test_repeated_purchase_is_accepted(free_owner):
 def test_purchase_of_another_workspace_is_refused(free_owner, other_owner):
     response = submit_fake_purchase(free_owner, other_owner.workspace_id)
 
-    assert get_error(response) == (409, "purchase_already_used")
+    assert get_response_error(response) == (409, "purchase_already_used")
     assert pull_plan(free_owner) == ("free", 1)
 
 
@@ -65,7 +65,7 @@ def test_recorded_purchase_stays_with_its_workspace(google_play, free_owner, oth
 
     response = submit_purchase(free_owner, "googlePlay", token)
 
-    assert get_error(response) == (409, "purchase_already_used")
+    assert get_response_error(response) == (409, "purchase_already_used")
 
 
 def test_plan_name_from_a_client_is_refused(free_owner):
@@ -79,11 +79,11 @@ def test_plan_name_from_a_client_is_refused(free_owner):
 def test_purchase_in_unconfigured_store_is_unavailable(free_owner, configure_billing):
     configure_billing()
 
-    assert get_error(submit_fake_purchase(free_owner)) == (503, "service_unavailable")
+    assert get_response_error(submit_fake_purchase(free_owner)) == (503, "service_unavailable")
 
 
 def test_production_verifier_refuses_fake_receipt(app_store, free_owner):
-    assert get_error(submit_fake_purchase(free_owner)) == (422, "invalid_purchase")
+    assert get_response_error(submit_fake_purchase(free_owner)) == (422, "invalid_purchase")
 
 
 def test_restore_without_purchase_leaves_free_plan(free_owner):
@@ -92,4 +92,4 @@ def test_restore_without_purchase_leaves_free_plan(free_owner):
 
 @pytest.mark.parametrize("send_request", [fetch_plan, submit_fake_purchase, restore_purchases])
 def test_member_is_refused(member, send_request):
-    assert get_error(send_request(member)) == (403, "owner_required")
+    assert get_response_error(send_request(member)) == (403, "owner_required")

@@ -26,7 +26,3 @@ def list_invites(owner):
 def read_latest_code(client):
     body = client.app.state.mailer.sent_mails[-1].body
     return re.search(r"\w{4}-\w{4}-\w{4}", body).group()
-
-
-def get_error(response):
-    return response.status_code, response.json().get("errorCode")

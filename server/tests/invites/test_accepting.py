@@ -8,12 +8,12 @@ from jobslip.invites.codes import hash_invite_code
 from jobslip.models import Invite, RateCounter
 from tests.invites.requests import (
     INVITEE_EMAIL,
-    get_error,
     read_latest_code,
     send_acceptance,
     send_invite,
     send_revocation,
 )
+from tests.support.responses import get_response_error
 
 INVALID_INVITE = (404, "invalid_invite")
 
@@ -74,7 +74,7 @@ def test_invite_id_needs_an_authoritative_match(columns, invite, factory):
     actor = factory.create_user(**columns)
 
     assert list_pending_invites(actor) == []
-    assert get_error(send_acceptance(actor, inviteId=invite["id"])) == INVALID_INVITE
+    assert get_response_error(send_acceptance(actor, inviteId=invite["id"])) == INVALID_INVITE
 
 
 def test_code_admits_one_of_several_concurrent_users(code, factory):
@@ -102,19 +102,19 @@ def test_expired_code_is_refused(code, user, session):
     session.execute(update(Invite).values(expires_at=func.now()))
     session.commit()
 
-    assert get_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
+    assert get_response_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
 
 
 def test_revoked_code_is_refused(owner, invite, code, user):
     send_revocation(owner, invite["memberId"])
 
-    assert get_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
+    assert get_response_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
 
 
 def test_resending_replaces_the_code(owner, invite, code, user, client):
     send_invite(owner, memberId=invite["memberId"])
 
-    assert get_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
+    assert get_response_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
     assert send_acceptance(user, inviteCode=read_latest_code(client)).status_code == 200
 
 
@@ -122,23 +122,26 @@ def test_code_stays_void_after_removal_and_reactivation(owner, invite, code, use
     owner.save_record("member", {"active": False}, id=invite["memberId"])
     owner.save_record("member", {"active": True}, id=invite["memberId"])
 
-    assert get_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
+    assert get_response_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
 
 
 def test_correcting_the_address_voids_the_code(owner, invite, code, user):
     owner.save_record("member", {"email": "right@northside.example"}, id=invite["memberId"])
 
-    assert get_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
+    assert get_response_error(send_acceptance(user, inviteCode=code)) == INVALID_INVITE
 
 
 def test_lapsed_pro_admits_nobody(owner, code, user, factory):
     factory.update_workspace(owner, plan_expires_at=datetime.now(UTC))
 
-    assert get_error(send_acceptance(user, inviteCode=code)) == (403, "pro_required")
+    assert get_response_error(send_acceptance(user, inviteCode=code)) == (403, "pro_required")
 
 
 def test_user_with_a_workspace_cannot_accept(code, other_owner):
-    assert get_error(send_acceptance(other_owner, inviteCode=code)) == (409, "already_member")
+    assert get_response_error(send_acceptance(other_owner, inviteCode=code)) == (
+        409,
+        "already_member",
+    )
 
 
 def test_removed_member_can_join_another_workspace(code, other_owner, factory):
@@ -155,7 +158,7 @@ def test_request_needs_a_code_or_an_id(user):
 def test_ten_wrong_codes_block_even_the_right_one(code, user):
     assert send_wrong_codes(user, 10) == [404] * 10
 
-    assert get_error(send_acceptance(user, inviteCode=code)) == (429, "rate_limited")
+    assert get_response_error(send_acceptance(user, inviteCode=code)) == (429, "rate_limited")
 
 
 def test_concurrent_wrong_codes_stop_at_the_limit(user):

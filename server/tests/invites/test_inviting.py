@@ -8,12 +8,12 @@ from jobslip.invites.codes import hash_invite_code
 from jobslip.models import Invite, OutboxMail, RateCounter
 from tests.invites.requests import (
     INVITEE_EMAIL,
-    get_error,
     list_invites,
     read_latest_code,
     send_invite,
     send_revocation,
 )
+from tests.support.responses import get_response_error
 
 
 def test_invite_adds_a_pending_member(owner):
@@ -31,6 +31,20 @@ def test_resending_keeps_the_hourly_rate(owner):
     assert owner.pull_record("member", member_id)["hourlyRate"] == "42.5"
 
 
+@pytest.mark.parametrize(
+    "fields",
+    [{"active": False}, {"email": "old@northside.example"}, {"name": "Old"}, {"hourlyRate": "1"}],
+)
+def test_older_offline_edit_loses_to_the_invite(owner, fields):
+    member_id = owner.save_record("member", {"name": "Lee"}, updated_at=1000)
+    send_invite(owner, memberId=member_id, hourlyRate="42.5")
+    expected = owner.pull_record("member", member_id)
+
+    owner.save_record("member", fields, id=member_id, updated_at=2000)
+
+    assert owner.pull_record("member", member_id) == expected
+
+
 def test_invite_expires_after_14_days(owner):
     expires_at = datetime.fromisoformat(send_invite(owner).json()["expiresAt"])
 
@@ -45,24 +59,24 @@ def test_only_the_hash_of_a_sent_code_is_stored(owner, client, session):
 
 
 def test_member_cannot_invite(member):
-    assert get_error(send_invite(member)) == (403, "owner_required")
+    assert get_response_error(send_invite(member)) == (403, "owner_required")
 
 
 def test_free_plan_cannot_invite(free_owner):
-    assert get_error(send_invite(free_owner)) == (403, "pro_required")
+    assert get_response_error(send_invite(free_owner)) == (403, "pro_required")
 
 
 def test_lapsed_pro_cannot_invite(owner, factory):
     factory.update_workspace(owner, plan_expires_at=datetime.now(UTC))
 
-    assert get_error(send_invite(owner)) == (403, "pro_required")
+    assert get_response_error(send_invite(owner)) == (403, "pro_required")
 
 
 def test_26th_seat_is_refused(owner):
     for index in range(24):
         send_invite(owner, email=f"{index}@northside.example").raise_for_status()
 
-    assert get_error(send_invite(owner)) == (403, "seat_limit_reached")
+    assert get_response_error(send_invite(owner)) == (403, "seat_limit_reached")
 
 
 def test_concurrent_invites_stop_at_the_seat_limit(owner, factory):
@@ -89,7 +103,7 @@ def test_removed_member_needs_a_free_seat(owner, member, factory):
 
     response = send_invite(owner, memberId=str(member.member_id))
 
-    assert get_error(response) == (403, "seat_limit_reached")
+    assert get_response_error(response) == (403, "seat_limit_reached")
 
 
 def test_address_of_removed_member_reuses_the_member(owner, member):
@@ -104,17 +118,23 @@ def test_address_of_removed_member_reuses_the_member(owner, member):
 def test_address_is_invited_once_in_any_case(owner):
     send_invite(owner)
 
-    assert get_error(send_invite(owner, email=INVITEE_EMAIL.upper())) == (409, "already_invited")
+    assert get_response_error(send_invite(owner, email=INVITEE_EMAIL.upper())) == (
+        409,
+        "already_invited",
+    )
 
 
 def test_login_cannot_be_replaced_by_an_invite(owner):
-    assert get_error(send_invite(owner, memberId=str(owner.member_id))) == (409, "already_invited")
+    assert get_response_error(send_invite(owner, memberId=str(owner.member_id))) == (
+        409,
+        "already_invited",
+    )
 
 
 def test_member_of_another_workspace_is_not_found(owner, other_owner):
     member_id = other_owner.save_record("member", {"name": "Lee Park"})
 
-    assert get_error(send_invite(owner, memberId=member_id)) == (404, "not_found")
+    assert get_response_error(send_invite(owner, memberId=member_id)) == (404, "not_found")
 
 
 @pytest.mark.parametrize(
@@ -133,7 +153,7 @@ def test_101st_invite_of_a_day_is_refused(owner, session):
     session.commit()
 
     assert send_invite(owner, memberId=member_id).status_code == 200
-    assert get_error(send_invite(owner, memberId=member_id)) == (429, "rate_limited")
+    assert get_response_error(send_invite(owner, memberId=member_id)) == (429, "rate_limited")
 
 
 def test_revoking_a_resent_invite_frees_its_seat(owner):
@@ -158,7 +178,7 @@ def test_revoking_keeps_an_existing_employee_on_the_team(owner):
 def test_invite_of_another_workspace_cannot_be_revoked(owner, other_owner):
     member_id = send_invite(other_owner).json()["memberId"]
 
-    assert get_error(send_revocation(owner, member_id)) == (404, "invalid_invite")
+    assert get_response_error(send_revocation(owner, member_id)) == (404, "invalid_invite")
 
 
 def test_list_holds_only_the_invites_of_the_workspace(owner, other_owner):

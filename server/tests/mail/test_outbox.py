@@ -13,12 +13,12 @@ from tests.invites.requests import INVITEE_EMAIL, list_invites, send_invite, sen
 
 @pytest.fixture
 def deliver_due_mail(session_factory, smtp_settings):
-    def deliver():
+    def deliver_all():
         with session_factory() as session:
             for mail_id in list_due_mail_ids(session):
                 deliver_mail(session, mail_id, partial(send_by_smtp, settings=smtp_settings))
 
-    return deliver
+    return deliver_all
 
 
 def make_all_mail_due(session):
@@ -94,6 +94,17 @@ def test_duplicate_task_during_an_attempt_sends_nothing(owner, session, session_
 
 def test_mail_of_a_revoked_invite_is_not_sent(owner, mailbox, deliver_due_mail):
     send_revocation(owner, send_invite(owner).json()["memberId"])
+
+    deliver_due_mail()
+
+    assert mailbox.messages.empty()
+
+
+@pytest.mark.parametrize("fields", [{"active": False}, {"email": "right@northside.example"}])
+def test_mail_of_an_invite_closed_through_sync_is_not_sent(
+    owner, mailbox, deliver_due_mail, fields
+):
+    owner.save_record("member", fields, id=send_invite(owner).json()["memberId"])
 
     deliver_due_mail()
 

@@ -12,6 +12,9 @@ from jobslip.mail.broker import SEND_MAIL_TASK_NAME
 from tests.invites.requests import send_invite
 
 DELIVERY_TIMEOUT_SECONDS = 90
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "jobslip.worker"]
+# On macOS, Celery spawns its pool's processes instead of forking them, and their tasks then fail.
+WORKER_POOL = "solo" if sys.platform == "darwin" else "prefork"
 
 
 @contextmanager
@@ -41,11 +44,15 @@ def test_worker_sends_mail_from_during_and_after_a_broker_outage(
         "REDIS_URL": redis_url,
         "MAIL_SCAN_INTERVAL_SECONDS": "1",
     }
-    arguments = [sys.executable, "-m", "celery", "--app", "jobslip.worker", "worker"]
-    arguments += ["--concurrency", "2", "--beat", "--schedule", tmp_path / "schedule"]
+    worker_arguments = [*CELERY_COMMAND, "worker", "--pool", WORKER_POOL, "--concurrency", "2"]
+    beat_arguments = [*CELERY_COMMAND, "beat", "--schedule", tmp_path / "schedule"]
 
     send_invite(owner, email="during@northside.example").raise_for_status()
-    with run_redis(broker_socket_path), run_process(arguments, env=environment):
+    with (
+        run_redis(broker_socket_path),
+        run_process(worker_arguments, env=environment),
+        run_process(beat_arguments, env=environment),
+    ):
         send_invite(owner, email="after@northside.example").raise_for_status()
         messages = [mailbox.messages.get(timeout=DELIVERY_TIMEOUT_SECONDS) for _ in range(2)]
 

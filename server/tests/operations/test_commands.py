@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import pytest
 from sqlalchemy import NullPool, create_engine, inspect
 from typer.testing import CliRunner
@@ -40,9 +42,9 @@ def test_restoring_one_backup_twice_gives_two_new_generations(database_url, fact
     assert len(generations) == 3
 
 
-@pytest.mark.parametrize("name", ["migrate", "mark-restored"])
-def test_command_names_a_missing_database_url(name):
-    result = CliRunner().invoke(cli.app, [name], env={"DATABASE_URL": None})
+@pytest.mark.parametrize("command", ["migrate", "mark-restored", f"set-plan {UUID(int=1)} pro"])
+def test_command_names_a_missing_database_url(command):
+    result = CliRunner().invoke(cli.app, command, env={"DATABASE_URL": None})
 
     assert result.exit_code == 2
     assert "DATABASE_URL" in result.output

@@ -46,7 +46,7 @@ def test_concurrent_pushes_and_invites_cannot_pass_the_seat_limit(client, factor
 
 
 def test_more_concurrent_requests_than_threads_all_complete(owner):
-    responses = run_concurrently(*[owner.send_pull] * 100)
+    responses = run_concurrently(*[owner.send_pull, owner.send_push] * 50)
 
     assert {response.status_code for response in responses} == {200}
 
