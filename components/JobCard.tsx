@@ -89,15 +89,16 @@ export const JobCard = memo(function JobCard({ job, showsStatus }: JobCardProps)
         {status && <Badge text={status.name} tone={status.isClosed ? 'success' : 'neutral'} />}
         {isWaiting && <Badge text="Waiting" icon="cloud-upload-outline" />}
         {deadlineBadge && <Badge {...deadlineBadge} />}
+        {address === '' && !taskProgress && avatar}
       </View>
       {work !== '' && (
         <Text variant="detail" numberOfLines={2}>
           {work}
         </Text>
       )}
-      {(address !== '' || (avatar && !taskProgress)) && (
+      {address !== '' && (
         <View style={styles.addressRow}>
-          {address !== '' && <Icon name="location-outline" size={15} />}
+          <Icon name="location-outline" size={15} />
           <Text variant="detail" color="secondary" numberOfLines={1} style={styles.fill}>
             {address}
           </Text>

@@ -1,11 +1,10 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
+import { type FlatList, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Card } from '@/components/ui/Card';
-import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { useRunAction } from '@/hooks/useAction';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { type OrderedItem, planMove } from '@/models/order';
@@ -23,7 +22,8 @@ interface OrderedListProps<Item> {
   header?: ReactElement | null;
   footer?: ReactElement | null;
   emptyState?: ReactElement;
-  hasFloatingButton?: boolean;
+  ref?: Ref<FlatList<Item>>;
+  onContentSizeChange?: (width: number, height: number) => void;
 }
 
 /** A list of cards that the user reorders. It sorts `items` and stores each move. */
@@ -35,7 +35,8 @@ export function OrderedList<Item extends OrderedItem>({
   header,
   footer,
   emptyState,
-  hasFloatingButton,
+  ref,
+  onContentSizeChange,
 }: OrderedListProps<Item>): ReactElement {
   const writer = useRecordWriter();
   const runAction = useRunAction();
@@ -66,6 +67,8 @@ export function OrderedList<Item extends OrderedItem>({
 
   return (
     <ReorderableList
+      ref={ref}
+      onContentSizeChange={onContentSizeChange}
       data={sortedItems}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
@@ -95,8 +98,7 @@ export function OrderedList<Item extends OrderedItem>({
         alignSelf: 'center',
         width: '100%',
         maxWidth: theme.maxContentWidth,
-        paddingTop: theme.space.gutter,
-        paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : theme.space.gutter,
+        paddingVertical: theme.space.gutter,
       }}
     />
   );

@@ -25,11 +25,22 @@ test('a search leads to the column that has the match', async ({ company, openDe
   const page = await openDevice(company.user);
 
   await searchJobs(page, 'CAFE muller');
-  await expect(getColumnChip(page, 'Pending', 0)).toBeVisible();
-  await pressButton(page, '1 match in Invoiced');
 
+  await expect(getColumnChip(page, 'Pending', 0)).toBeVisible();
   await expect(getJobCards(page)).toHaveAccessibleName('#2 Café Müller');
   await expect(getJobCards(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('clearing a search returns to the previous column', async ({ company, openDevice }) => {
+  await company.createJob('Harbour Dental');
+  await company.createJob('Café Müller', { statusId: await findStatusId(company, 'Invoiced') });
+  const page = await openDevice(company.user);
+  await searchJobs(page, 'Müller');
+  await expect(getJobCards(page)).toHaveAccessibleName('#2 Café Müller');
+
+  await pressButton(page, 'Clear search');
+
+  await expect(getJobCards(page)).toHaveAccessibleName('#1 Harbour Dental');
 });
 
 test('paging sideways selects the next column', async ({ company, openDevice }) => {

@@ -123,7 +123,7 @@ test('discarding a refused job first names the work that goes with it', async ({
 
   await pressButton(page, 'Discard');
   await expect(page.getByRole('alertdialog')).toContainText('Mixer cartridge · 2 × $18.50');
-  await pressButton(page, 'Discard all 2');
+  await pressButton(page, 'Discard 2 changes');
 
   await expect(getText(page, 'Everything is synced')).toBeVisible();
   expect((await company.pullRecords()).job).toHaveLength(10);

@@ -106,3 +106,11 @@ test('leaving the job with a typed task asks first', async ({ page }) => {
 
   await expect(page.getByRole('tab', { name: 'Jobs' })).toBeVisible();
 });
+
+test('a task added to a long list scrolls into view', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 400 });
+
+  await addTask(page, 'Tidy up');
+
+  await expect(getText(page, 'Tidy up')).toBeInViewport({ ratio: 1 });
+});

@@ -2,6 +2,9 @@ import { formatClockTime } from './dateFormat';
 import type { ClockTime } from './dates';
 import type { Labels } from './labels';
 
+export const PERMISSION_REFUSED_MESSAGE =
+  'Your reminder is off because notifications aren’t allowed.';
+
 export function createReminderContent({ time, material }: Labels): { title: string; body: string } {
   return {
     title: 'Close out the day',

@@ -7,12 +7,14 @@ const STORAGE_KEY = 'jobslip/deviceSettings/v1';
 export interface DeviceSettings {
   appearance: 'system' | 'light' | 'dark';
   reminder: { enabled: boolean; time: string; includeWeekends: boolean };
+  isReminderOfferAnswered: boolean;
   boardFilter: 'all' | 'mine' | 'overdue' | 'dueThisWeek';
 }
 
 const DEFAULT_SETTINGS: DeviceSettings = {
   appearance: 'system',
   reminder: { enabled: false, time: '17:00', includeWeekends: false },
+  isReminderOfferAnswered: false,
   boardFilter: 'all',
 };
 

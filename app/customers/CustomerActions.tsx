@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { showToast } from '@/components/ui/toasts';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useAction } from '@/hooks/useAction';
 import { useLabels } from '@/hooks/useLabels';
@@ -40,6 +41,7 @@ export function CustomerActions({ customer, jobCount }: CustomerActionsProps): R
     if (!isConfirmed) return;
     await writer.deleteRecord('customer', customer.id);
     navigation.goBack();
+    showToast({ message: `${labels.customer.singular} deleted` });
   });
 
   return (

@@ -43,13 +43,13 @@ export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>): 
         <ScrollContent>
           <EmptyState
             icon="trash-outline"
+            tone="warning"
             title={`This ${labels.customer.lower} was deleted`}
             message={customer?.name}
           >
             {customer && (
               <Button
                 title="Restore"
-                variant="tinted"
                 onPress={() => runAction(() => writer.restoreRecord('customer', customerId))}
               />
             )}

@@ -66,7 +66,7 @@ export function CustomerList({ customers }: { customers: Customer[] }): ReactEle
         ListEmptyComponent={
           <EmptyState
             icon="search-outline"
-            title={`No ${labels.customer.lowerPlural} match`}
+            title={`No matching ${labels.customer.lowerPlural}`}
             message="Check the spelling, or try part of the name or phone number."
           />
         }

@@ -16,6 +16,7 @@ interface DayGroupListProps<Entry> {
   renderRow: (entry: Entry) => ReactElement;
   formatTotal: (entries: readonly Entry[]) => string | undefined;
   header: ReactElement | null;
+  footer?: ReactElement | null;
   emptyState: ReactElement;
 }
 
@@ -25,6 +26,7 @@ export function DayGroupList<Entry extends { id: string }>({
   renderRow,
   formatTotal,
   header,
+  footer,
   emptyState,
 }: DayGroupListProps<Entry>): ReactElement {
   const locale = useLocale();
@@ -46,6 +48,7 @@ export function DayGroupList<Entry extends { id: string }>({
         </View>
       )}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
     />
   );

@@ -9,7 +9,7 @@ import { useConfirm } from '@/components/ui/useConfirm';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { formatCount } from '@/models/labels';
+import { CHANGE_NOUN, formatCount } from '@/models/labels';
 
 export function AccountSection(): ReactElement {
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ export function AccountSection(): ReactElement {
   /** Signing out erases the phone's data, and signing in again needs a connection. */
   async function confirmSignOut(): Promise<boolean> {
     if (pendingChangeCount > 0) {
-      const changes = formatCount(pendingChangeCount, { lower: 'change', lowerPlural: 'changes' });
+      const changes = formatCount(pendingChangeCount, CHANGE_NOUN);
       return confirm({
         title: `Sign out and lose ${changes}?`,
         message:

@@ -19,10 +19,9 @@ import { useLabels } from '@/hooks/useLabels';
 import { useRecordCount } from '@/hooks/useRecords';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { formatCount } from '@/models/labels';
+import { CHANGE_NOUN, formatCount } from '@/models/labels';
 
 const CONFIRMATION_WORD = 'DELETE';
-const CHANGE_NOUN = { lower: 'change', lowerPlural: 'changes' };
 
 export function DeleteAccountScreen(): ReactElement {
   const isOwner = useIsOwner();

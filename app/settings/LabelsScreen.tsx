@@ -32,8 +32,8 @@ const LABEL_ICONS: Record<Label['key'], IconName> = {
   trip: 'navigate-outline',
   vehicle: 'car-outline',
   employee: 'people-outline',
-  photo: 'image-outline',
-  note: 'document-text-outline',
+  photo: 'images-outline',
+  note: 'chatbox-outline',
   trackingNumber: 'barcode-outline',
   signature: 'pencil-outline',
 };

@@ -5,7 +5,7 @@ import { showToast } from '@/components/ui/toasts';
 import { useDeviceSettings } from '@/hooks/useDeviceSettings';
 import { useLabels } from '@/hooks/useLabels';
 import { useServices } from '@/hooks/useServices';
-import { createReminderContent } from '@/models/reminder';
+import { createReminderContent, PERMISSION_REFUSED_MESSAGE } from '@/models/reminder';
 
 /**
  * Keeps the phone's schedule equal to the reminder setting and the labels, turns the setting off
@@ -38,7 +38,7 @@ export function useReminderLifecycle(): void {
     if (!enabled) return;
     async function checkPermission(): Promise<void> {
       if (await reminders.hasPermission()) return;
-      await disableReminder('Your reminder is off because notifications aren’t allowed.');
+      await disableReminder(PERMISSION_REFUSED_MESSAGE);
     }
     checkPermission().catch(reportError);
     return foregroundState.subscribe((isForeground) => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -44,12 +45,7 @@ export function OwnerPlans(): ReactElement {
 
   return (
     <>
-      {!isOnline && (
-        <Notice
-          icon="cloud-offline-outline"
-          message="Changing or restoring a plan needs a connection."
-        />
-      )}
+      <OfflineNotice action="Changing or restoring a plan" />
       {isOnline && planQuery.isError && (
         <Notice tone="danger" message={describeError(planQuery.error)}>
           <Button

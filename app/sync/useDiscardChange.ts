@@ -27,7 +27,7 @@ export function useDiscardChange(change: RejectedChange): () => Promise<void> {
     const isConfirmed = await confirm({
       title: 'Discard this change?',
       message: paragraphs.join('\n\n'),
-      confirmTitle: dependants.length > 0 ? `Discard all ${dependants.length + 1}` : 'Discard',
+      confirmTitle: dependants.length > 0 ? `Discard ${dependants.length + 1} changes` : 'Discard',
       cancelTitle: 'Keep it',
       isDestructive: true,
     });

@@ -48,7 +48,9 @@ export function EmployeeMenuSheet({ member }: { member: Member }): ReactElement 
       confirmTitle: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) await writer.updateRecord('member', member.id, { active: false });
+    if (!isConfirmed) return;
+    await writer.updateRecord('member', member.id, { active: false });
+    showToast({ message: `${member.name} removed` });
   }
 
   async function reactivateMember(): Promise<void> {

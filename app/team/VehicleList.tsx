@@ -24,7 +24,7 @@ export function VehicleList(): ReactElement {
     <EmptyState
       icon="car-outline"
       title={`No ${vehicle.lowerPlural} yet`}
-      message={`Add the ones your team drives, then pick them when logging ${trip.lowerPlural}.`}
+      message={`The ones your team drives go here, ready to pick when logging ${trip.lowerPlural}.`}
     />
   );
 

@@ -86,7 +86,7 @@ export function VehicleSheet({ vehicleId }: { vehicleId?: string }): ReactElemen
 
   return (
     <FormSheet
-      title={`${vehicle ? 'Edit' : 'New'} ${labels.vehicle.lower}`}
+      title={`${vehicle ? 'Edit' : 'Add'} ${labels.vehicle.lower}`}
       form={form}
       footer={archiveButton}
     >

@@ -16,7 +16,7 @@ test('customer list and detail', async ({ openDevice }) => {
   await openTab(page, 'Customers');
   await captureMainScreen(page, 'customers/list');
   await page.getByRole('searchbox', { name: 'Search name' }).fill('zzz');
-  await expect(getText(page, 'No customers match')).toBeVisible();
+  await expect(getText(page, 'No matching customers')).toBeVisible();
   await captureScreen(page, 'customers/no-matches');
 
   await openCustomer(page, 'Helen Brooks');

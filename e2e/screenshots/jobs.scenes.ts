@@ -3,6 +3,7 @@ import {
   getText,
   getTextField,
   openJob,
+  openTab,
   pressButton,
   setOffline,
   waitUntilSynced,
@@ -31,6 +32,8 @@ test('board', async ({ openDevice }) => {
   await pressButton(page, 'Close');
 
   await searchJobs(page, '#10');
+  await page.getByRole('tab', { name: 'Done, 1', selected: true }).waitFor();
+  await openTab(page, 'Pending, 0');
   await expect(getButton(page, '1 match in Done')).toBeVisible();
   await captureScreen(page, 'board/match-elsewhere');
   await searchJobs(page, 'zebra');

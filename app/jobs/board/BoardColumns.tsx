@@ -10,12 +10,14 @@ import { JobColumn } from './JobColumn';
 import { useBoardColumns } from './useBoardColumns';
 import { useBoardFilter } from './useBoardFilter';
 import { useColumnPager } from './useColumnPager';
+import { useSearchColumn } from './useSearchColumn';
 
 /** The status chips and their columns. Only a column that is on screen is sorted and rendered. */
 export const BoardColumns = memo(function BoardColumns({ query }: { query: string }): ReactElement {
   const columns = useBoardColumns(query, useBoardFilter().filter);
   const scrollViewRef = useRef<ScrollView>(null);
   const pager = useColumnPager(scrollViewRef, columns.length);
+  useSearchColumn(query, columns, pager);
   const isSingleColumn = pager.visibleCount === 1;
 
   return (

@@ -10,7 +10,7 @@ const MIN_COLUMN_WIDTH = 320;
 /** The fraction of a column by which pixel rounding can miss its edge. */
 const EDGE_TOLERANCE = 0.01;
 
-interface ColumnPager {
+export interface ColumnPager {
   columnWidth: number;
   /** How many columns fit side by side. */
   visibleCount: number;

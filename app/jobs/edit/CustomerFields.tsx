@@ -54,7 +54,7 @@ export function CustomerFields({ form, onSubmitEditing }: CustomerFieldsProps): 
         hint={isCreating ? `Will be added to your ${labels.customer.lowerPlural}.` : undefined}
         kind="name"
         returnKeyType="next"
-        autoFocus={hasStartedSearch}
+        autoFocus
         {...form.bindField('customerName')}
         onChange={(customerName) => form.setValues({ customerName, isNewCustomer: false })}
         onFocus={() => setHasStartedSearch(true)}

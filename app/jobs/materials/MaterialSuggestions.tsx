@@ -32,7 +32,7 @@ export function MaterialSuggestions({
     return (
       <View style={styles.noMatch}>
         <Text variant="detail" color="secondary">
-          Not used lately. Save it once and it’s suggested here next time.
+          Not used lately. Once saved, it’s suggested here.
         </Text>
       </View>
     );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
@@ -46,6 +47,13 @@ export function JobFacts({ job }: { job: Job }): ReactElement {
             </View>
           ) : null,
         )}
+        <Button
+          title="Edit details"
+          icon="create-outline"
+          variant="plain"
+          isCompact
+          onPress={() => navigation.navigate('JobEdit', { jobId: job.id })}
+        />
       </RowGroup>
       {signatureEnabled && (
         <RowGroup>

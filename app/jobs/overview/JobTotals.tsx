@@ -87,5 +87,11 @@ export function JobTotals({ jobId }: { jobId: string }): ReactElement {
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.space.gap },
   fill: { flexGrow: 1, minWidth: 90 },
-  progress: { alignContent: 'center', marginTop: -4, marginBottom: -12 },
+  progress: {
+    alignContent: 'center',
+    rowGap: 6,
+    paddingVertical: 12,
+    marginTop: -4,
+    marginBottom: -12,
+  },
 }));

@@ -29,7 +29,7 @@ export function MissingRateNotice({
         members.map(({ id, name }) => (
           <Button
             key={id}
-            title={`Set the rate of ${name}`}
+            title={`Set ${name}’s rate`}
             variant="tinted"
             tone="warning"
             isCompact

@@ -9,15 +9,12 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLabels } from '@/hooks/useLabels';
-import { useLocale } from '@/hooks/useLocale';
 import { useRecord } from '@/hooks/useRecord';
 import { useServices } from '@/hooks/useServices';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { formatInstant } from '@/models/dateFormat';
 import type { Job } from '@/models/records';
 
+import { SignatureOption } from './SignatureOption';
 import { TicketActions } from './TicketActions';
 import { useTicket } from './useTicket';
 
@@ -35,29 +32,13 @@ export function PdfPreviewScreen({ route }: ScreenProps<'PdfPreview'>): ReactEle
 }
 
 function TicketPreview({ job }: { job: Job }): ReactElement {
-  const labels = useLabels();
-  const locale = useLocale();
   const { PagePreview } = useServices().printer;
-  const { signatureEnabled } = useWorkspace();
   const [includesSignature, setIncludesSignature] = useState(true);
   const { document, baseName, warnings } = useTicket(job, includesSignature);
 
   const bottomBar = document && (
     <BottomBar>
-      {signatureEnabled && (
-        <View style={styles.option}>
-          <SwitchRow
-            title={`Include ${labels.signature.lower}`}
-            description={
-              job.signedAt
-                ? `Signed ${formatInstant(job.signedAt, 'dateAndTime', locale)}`
-                : 'Prints a line to sign on'
-            }
-            value={includesSignature}
-            onChange={setIncludesSignature}
-          />
-        </View>
-      )}
+      <SignatureOption job={job} isIncluded={includesSignature} onChange={setIncludesSignature} />
       <TicketActions document={document} baseName={baseName} />
     </BottomBar>
   );
@@ -81,7 +62,6 @@ function TicketPreview({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  option: { marginVertical: -8, paddingHorizontal: 4 },
   warnings: {
     alignSelf: 'center',
     width: '100%',

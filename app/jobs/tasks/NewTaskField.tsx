@@ -18,10 +18,12 @@ import { TaskFieldsSchema } from '@/services/api/generated/schemas.gen';
 interface NewTaskFieldProps {
   jobId: string;
   tasks: readonly Task[];
+  /** Called before the task is written. */
+  onAdd: () => void;
 }
 
 /** Adds a task on Return and keeps the keyboard open for the next one. */
-export function NewTaskField({ jobId, tasks }: NewTaskFieldProps): ReactElement {
+export function NewTaskField({ jobId, tasks, onAdd }: NewTaskFieldProps): ReactElement {
   const labels = useLabels();
   const writer = useRecordWriter();
   const describeError = useDescribeError();
@@ -48,6 +50,7 @@ export function NewTaskField({ jobId, tasks }: NewTaskFieldProps): ReactElement 
     const order = getNextOrder([...tasks, { order: lastAddedOrder.current }]);
     lastAddedOrder.current = order;
     setText('');
+    onAdd();
     try {
       await writer.createRecord('task', { jobId, title, order });
     } catch (writeError) {

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type FlatList, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { JobRecordsGate } from '@/app/jobs/JobRecordsGate';
@@ -11,6 +11,7 @@ import { useJobRecords } from '@/hooks/useJobRecords';
 import { useJobSummary } from '@/hooks/useJobSummary';
 import { useLabels } from '@/hooks/useLabels';
 import { describeTaskProgress } from '@/models/describeJob';
+import type { Task } from '@/models/records';
 
 import { NewTaskField } from './NewTaskField';
 import { TaskRow } from './TaskRow';
@@ -20,6 +21,14 @@ export function TasksTab({ jobId }: { jobId: string }): ReactElement {
   const { task: tasks } = useJobRecords(jobId);
   const summary = useJobSummary(jobId);
   const progressText = describeTaskProgress(summary, labels.task);
+  const listRef = useRef<FlatList<Task>>(null);
+  // A task that arrives from a teammate leaves the scroll position alone.
+  const isAddingTask = useRef(false);
+
+  function revealAddedTask(_contentWidth: number, contentHeight: number): void {
+    if (isAddingTask.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    isAddingTask.current = false;
+  }
 
   const progress = summary.taskCount > 0 && (
     <View style={styles.progress}>
@@ -38,10 +47,12 @@ export function TasksTab({ jobId }: { jobId: string }): ReactElement {
   return (
     <JobRecordsGate jobId={jobId}>
       <View style={styles.top}>
-        <NewTaskField jobId={jobId} tasks={tasks} />
+        <NewTaskField jobId={jobId} tasks={tasks} onAdd={() => (isAddingTask.current = true)} />
         {progress}
       </View>
       <OrderedList
+        ref={listRef}
+        onContentSizeChange={revealAddedTask}
         entity="task"
         items={tasks}
         getTitle={(task) => task.title}

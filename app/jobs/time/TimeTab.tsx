@@ -16,6 +16,7 @@ import type { TimeEntry } from '@/models/records';
 import { sortByField } from '@/models/sorting';
 import { sumMinutes } from '@/models/totals';
 
+import { ReminderOffer } from './ReminderOffer';
 import { TimeEntryRow } from './TimeEntryRow';
 import { TimeEntrySheet } from './TimeEntrySheet';
 
@@ -58,6 +59,7 @@ export function TimeTab({ jobId }: { jobId: string }): ReactElement {
             </TotalCard>
           )
         }
+        footer={entries.length === 0 ? null : <ReminderOffer />}
         emptyState={
           <EmptyState
             icon="time-outline"
