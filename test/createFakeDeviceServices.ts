@@ -7,6 +7,7 @@ export function createFakeDeviceServices() {
     imageSource: {
       capturePhoto: jest.fn().mockResolvedValue({ status: 'captured', uri: PNG_DATA_URI }),
       pickPhotos: jest.fn().mockResolvedValue([PNG_DATA_URI]),
+      takePendingPhotos: jest.fn().mockResolvedValue([]),
       resizePhoto: jest.fn(async (uri) => uri),
       pickLogo: jest.fn().mockResolvedValue(PNG_DATA_URI),
       openPermissionSettings: jest.fn().mockResolvedValue(undefined),

@@ -1,9 +1,10 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import { createFakeBilling } from '@/dev/createFakeBilling';
 import { createFakeIdentityProviders } from '@/dev/identity/createFakeIdentityProviders';
+import type { Services } from '@/services/Services';
 
 import { createFakeDeviceServices } from './createFakeDeviceServices';
 import { createFakeReminders } from './createFakeReminders';
@@ -43,4 +44,10 @@ export async function renderApp(options?: TestSessionOptions) {
   render(<App services={services} />);
   await screen.findByRole('button', { name: 'New job' }, { timeout: 20_000 });
   return { services, server, serverWorkspace };
+}
+
+/** Android unmounts the app when it destroys the activity, and mounts it again on return. */
+export async function recreateActivity(services: Services): Promise<void> {
+  await act(async () => screen.unmount());
+  render(<App services={services} />);
 }

@@ -9,6 +9,7 @@ import { RecentlyDeletedScreen } from '@/app/jobs/deleted/RecentlyDeletedScreen'
 import { JobDetailScreen } from '@/app/jobs/detail/JobDetailScreen';
 import { JobEditScreen } from '@/app/jobs/edit/JobEditScreen';
 import { PhotoViewerScreen } from '@/app/jobs/photos/PhotoViewerScreen';
+import { usePhotoRecovery } from '@/app/jobs/photos/usePhotoRecovery';
 import { PdfPreviewScreen } from '@/app/jobs/print/PdfPreviewScreen';
 import { SignatureScreen } from '@/app/jobs/signature/SignatureScreen';
 import { ReportEntriesScreen } from '@/app/reports/ReportEntriesScreen';
@@ -31,6 +32,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function WorkspaceNavigator(): ReactElement {
   useReminderLifecycle();
   useLimitRefusalPrompt();
+  usePhotoRecovery();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Main" component={MainTabs} />

@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -76,4 +77,17 @@ test('pickLogo saves a PNG, which keeps transparency', async () => {
   const { image } = mockDecodedImage(1200, 400);
   await imageSource.pickLogo();
   expect(image.saveAsync).toHaveBeenCalledWith({ format: 'png' });
+});
+
+test.each([
+  [
+    'a photo',
+    { canceled: false, assets: [{ uri: 'file:///cache/1.jpg' }] },
+    ['file:///cache/1.jpg'],
+  ],
+  ['an error', { code: 'ERR_FAILED', message: 'Failed' }, []],
+  ['nothing', null, []],
+])('takePendingPhotos reads a pending result that holds %s', async (_, result, expectedUris) => {
+  getPendingResultAsync.mockResolvedValue(result);
+  expect(await imageSource.takePendingPhotos()).toEqual(expectedUris);
 });

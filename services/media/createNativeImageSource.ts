@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -49,6 +50,12 @@ export function createNativeImageSource(): ImageSource {
       });
       return assets?.map((asset) => asset.uri) ?? [];
     },
+    async takePendingPhotos() {
+      const result = await getPendingResultAsync();
+      const assets = result && 'assets' in result ? result.assets : null;
+      return assets?.map((asset) => asset.uri) ?? [];
+    },
+
     resizePhoto: (uri) =>
       resizeImage(uri, PHOTO_LONG_EDGE, { format: SaveFormat.JPEG, compress: PHOTO_QUALITY }),
     async pickLogo() {

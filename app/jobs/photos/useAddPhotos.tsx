@@ -1,14 +1,12 @@
-import { useState } from 'react';
-
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useOpenOverlay } from '@/components/ui/overlays';
 import { showToast } from '@/components/ui/toasts';
 import { useLabels } from '@/hooks/useLabels';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useServices } from '@/hooks/useServices';
-import { formatCount } from '@/models/labels';
 
 import { CameraPermissionSheet } from './CameraPermissionSheet';
+import { useTrackPicker } from './usePhotoRecovery';
+import { useSavePhotos } from './useSavePhotos';
 
 interface AddPhotos {
   /** Offers the camera and the library. */
@@ -19,37 +17,14 @@ interface AddPhotos {
 
 export function useAddPhotos(jobId: string): AddPhotos {
   const { imageSource, reportError } = useServices();
-  const writer = useRecordWriter();
   const labels = useLabels();
   const openOverlay = useOpenOverlay();
-  const [preparingCount, setPreparingCount] = useState(0);
-
-  /** Saves one at a time, which bounds memory and keeps the saved ones when a later one fails. */
-  async function savePhotos(uris: string[]): Promise<void> {
-    const failedUris: string[] = [];
-    setPreparingCount((count) => count + uris.length);
-    for (const uri of uris) {
-      try {
-        const remoteUrl = await writer.storeMedia(await imageSource.resizePhoto(uri));
-        await writer.createRecord('photo', { jobId, remoteUrl });
-      } catch (error) {
-        reportError(error);
-        failedUris.push(uri);
-      }
-      setPreparingCount((count) => count - 1);
-    }
-    if (failedUris.length > 0) {
-      const message = `${formatCount(failedUris.length, labels.photo)} couldn’t be saved. The file may be damaged, or the phone full.`;
-      const action = { title: 'Try again', onPress: () => savePhotos(failedUris) };
-      showToast({ message, isError: true, action });
-    } else if (uris.length > 0) {
-      showToast({ message: `${formatCount(uris.length, labels.photo)} added` });
-    }
-  }
+  const { savePhotos, preparingCount } = useSavePhotos();
+  const trackPicker = useTrackPicker(jobId);
 
   async function addFromLibrary(): Promise<void> {
     try {
-      await savePhotos(await imageSource.pickPhotos());
+      await savePhotos(jobId, await trackPicker(imageSource.pickPhotos));
     } catch (error) {
       reportError(error);
       showToast({ message: 'The library couldn’t be read. Try again.', isError: true });
@@ -58,8 +33,8 @@ export function useAddPhotos(jobId: string): AddPhotos {
 
   async function addFromCamera(): Promise<void> {
     try {
-      const result = await imageSource.capturePhoto();
-      if (result.status === 'captured') await savePhotos([result.uri]);
+      const result = await trackPicker(imageSource.capturePhoto);
+      if (result.status === 'captured') await savePhotos(jobId, [result.uri]);
       if (result.status === 'permissionDenied') {
         openOverlay(<CameraPermissionSheet onChooseFromLibrary={addFromLibrary} />);
       }
