@@ -64,6 +64,17 @@ module.exports = defineConfig([
             'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|take|drop|toArray)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
           message: 'Hermes does not implement iterator helpers.',
         },
+        {
+          // JSX drops white space only when it contains a line break.
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A phone draws a string only inside <Text>.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator|ScrollView)$/] > JSXAttribute[name.name=/^aria-/]',
+          message: 'On a phone this component ignores aria-* props. Use accessibility* props.',
+        },
       ],
     },
   },

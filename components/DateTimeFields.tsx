@@ -18,6 +18,8 @@ import {
 } from '@/models/dateFormat';
 import { toCalendarDate, toClockTime, toInstant } from '@/models/dates';
 
+const ICONS_BY_MODE = { date: 'calendar-outline', time: 'time-outline' } as const;
+
 interface PickedFieldProps extends FieldProps {
   /** A `CalendarDate` or `ClockTime`; the empty string when nothing is picked. */
   value: string;
@@ -65,6 +67,7 @@ interface PickerProps {
 function PickerField(props: PickedFieldProps & PickerProps & { text?: string }): ReactElement {
   const { label, error, hint, mode, text, placeholder = 'Not set', isClearable } = props;
   const openOverlay = useOpenOverlay();
+  const showsClearButton = isClearable && text !== undefined;
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       <Touchable
@@ -75,10 +78,10 @@ function PickerField(props: PickedFieldProps & PickerProps & { text?: string }):
         <FieldValue
           text={text}
           placeholder={placeholder}
-          icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+          icon={showsClearButton ? undefined : ICONS_BY_MODE[mode]}
         />
       </Touchable>
-      {isClearable && text !== undefined && (
+      {showsClearButton && (
         <IconButton
           icon="close-circle"
           color="secondary"

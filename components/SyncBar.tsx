@@ -7,9 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { formatCount } from '@/models/labels';
-
-const CHANGE_NOUN = { lower: 'change', lowerPlural: 'changes' };
+import { CHANGE_NOUN, formatCount } from '@/models/labels';
 
 function getMessage(status: ReturnType<typeof useSyncStatus>): { text: string; tone: Tone } | null {
   if (status.hasStorageError) return { text: 'The phone’s storage is full', tone: 'danger' };

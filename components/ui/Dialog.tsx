@@ -6,6 +6,7 @@ import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { useBackButton, useOverlayControls } from './overlays';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface DialogOptions {
   title: string;
@@ -35,12 +36,18 @@ export function Dialog({
     onResult(isConfirmed);
   }
   useBackButton(() => submitResult(false));
+  useAnnouncement(title);
 
   return (
     <View style={styles.container}>
       <Backdrop onPress={() => submitResult(false)} />
       {!isClosing && (
-        <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={() => submitResult(false)}
+          style={styles.dialog}
+        >
           <ScrollView style={styles.texts}>
             <Text role="heading" variant="heading">
               {title}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconName } from './Icon';
 import { InsideSheetContext } from './InsideSheetContext';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -44,6 +45,7 @@ export function FieldFrame({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <View role="alert" style={styles.errorRow}>
       <Icon name="alert-circle" size={18} color="danger" />
@@ -57,17 +59,17 @@ export function FieldError({ message }: { message: string }): ReactElement {
 interface FieldValueProps {
   text: string | undefined;
   placeholder: string;
-  icon: IconName;
+  icon?: IconName;
 }
 
 /** The content of a field whose value is picked rather than typed. */
 export function FieldValue({ text, placeholder, icon }: FieldValueProps): ReactElement {
   return (
     <View aria-hidden style={styles.valueRow}>
-      <Text color={text ? 'text' : 'secondary'} style={styles.fill}>
+      <Text color={text ? 'text' : 'secondary'} numberOfLines={2} style={styles.fill}>
         {text ?? placeholder}
       </Text>
-      <Icon name={icon} size={18} />
+      {icon && <Icon name={icon} size={18} />}
     </View>
   );
 }
@@ -107,7 +109,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     gap: 6,
     padding: 12,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.gap },
   column: { flexGrow: 1, flexBasis: 130 * runtime.fontScale },
 }));

@@ -6,6 +6,7 @@ import type { Tone } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-circle-outline',
@@ -28,8 +29,10 @@ export function Notice({
   icon = TONE_ICONS[tone],
   children,
 }: NoticeProps): ReactElement {
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={styles.notice(tone)}>
+    <View role={isAlert ? 'alert' : undefined} style={styles.notice(tone)}>
       <View style={styles.messageRow}>
         <Icon name={icon} color={tone} />
         <Text variant="detail" color={tone} style={styles.message}>

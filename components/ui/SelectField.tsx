@@ -82,7 +82,8 @@ const TRANSPARENT_COVER = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  opacity: 0,
+  // TalkBack skips a view whose opacity is zero.
+  opacity: Platform.OS === 'android' ? 0.01 : 0,
 } as const;
 
 const styles = StyleSheet.create({

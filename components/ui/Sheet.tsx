@@ -1,6 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -9,9 +12,12 @@ import { IconButton } from './IconButton';
 import { InsideSheetContext } from './InsideSheetContext';
 import { OVERLAY_ANIMATION_MS, useBackButton, useOverlayControls } from './overlays';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useConfirmDiscard } from './useConfirm';
 
 const ANIMATION_CONFIG = { duration: OVERLAY_ANIMATION_MS };
+/** The space kept above a focused input, for its label and the end of the preceding row. */
+const FOCUSED_INPUT_OFFSET = 100;
 
 interface SheetProps {
   title: string;
@@ -33,11 +39,22 @@ export function Sheet({
   const { isClosing, closeOverlay } = useOverlayControls();
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) closeOverlay();
   }
   useBackButton(requestClose);
+  useAnnouncement(title);
+
+  /** The keyboard shortens a tall sheet, and iOS does not scroll to the input that this hides. */
+  function revealFocusedInput(): void {
+    if (!contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y: y - FOCUSED_INPUT_OFFSET, animated: false }),
+    );
+  }
 
   useEffect(() => {
     if (!isClosing) return;
@@ -63,8 +80,14 @@ export function Sheet({
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            onLayout={revealFocusedInput}
+          >
             <View
+              ref={contentRef}
+              collapsable={false}
               role="dialog"
               aria-label={title}
               onAccessibilityEscape={requestClose}

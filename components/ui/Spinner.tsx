@@ -11,5 +11,5 @@ interface SpinnerProps {
 
 export function Spinner({ color = 'primary', size = 'small' }: SpinnerProps): ReactElement {
   const { theme } = useUnistyles();
-  return <ActivityIndicator aria-label="Working" size={size} color={theme.colors[color]} />;
+  return <ActivityIndicator accessibilityLabel="Working" size={size} color={theme.colors[color]} />;
 }

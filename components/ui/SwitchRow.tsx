@@ -17,7 +17,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

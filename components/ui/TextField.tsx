@@ -35,6 +35,8 @@ export function TextField({
       <TextInput
         aria-label={label}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}
+        // By default the return key closes the keyboard before the next field reopens it.
+        submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
         {...INPUT_PROPS_BY_KIND[kind]}
         {...inputProps}
         onChangeText={onChange}

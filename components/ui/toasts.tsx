@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Clears the tab bar, the running timer and the floating button. */
 const BOTTOM_OFFSET = 150;
@@ -23,6 +24,7 @@ export function showToast(options: ToastOptions): void {
 }
 
 function ToastMessage({ message, isError, action }: ToastOptions): ReactElement {
+  useAnnouncement(message);
   return (
     <View role="alert" pointerEvents={action ? 'auto' : 'none'} style={styles.toast}>
       <Icon
