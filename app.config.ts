@@ -39,6 +39,8 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
   return {
     ...config,
     platforms: ['ios', 'android'],
+    // A phone in landscape has no room for a form above its keyboard. An iPad still rotates.
+    orientation: 'portrait',
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: APPLICATION_ID,
@@ -81,7 +83,8 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       ],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       'expo-apple-authentication',
-      'expo-localization',
+      // The text is English, and the pagers compute their offsets from the left edge.
+      ['expo-localization', { supportsRTL: false }],
       '@sentry/react-native/expo',
       ...getGoogleSignInPlugins(),
     ],

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,7 +5,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/toasts';
-import { FONT_ASSETS } from '@/constants/fonts';
 import { SessionProvider } from '@/hooks/SessionProvider';
 import { DeviceSettingsContext } from '@/hooks/useDeviceSettings';
 import { ServicesContext } from '@/hooks/useServices';
@@ -17,11 +15,11 @@ import { createDeviceSettingsStore } from '@/stores/deviceSettings';
 import { Appearance } from './Appearance';
 import { RecoveryScreen } from './RecoveryScreen';
 import { SessionRouter } from './SessionRouter';
+import { SplashGate } from './SplashGate';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [session] = useState(() => createSession(services));
   const [settingsStore] = useState(() => createDeviceSettingsStore(services.storage));
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   useEffect(() => {
     settingsStore.getState().loadSettings().catch(services.reportError);
@@ -36,14 +34,16 @@ export function App({ services }: { services: Services }): ReactElement {
             <DeviceSettingsContext value={settingsStore}>
               <SessionProvider session={session}>
                 <Appearance />
-                <ErrorBoundary
-                  onError={services.reportError}
-                  fallbackRender={({ resetErrorBoundary }) => (
-                    <RecoveryScreen onRestart={resetErrorBoundary} />
-                  )}
-                >
-                  {(areFontsLoaded || fontError) && <SessionRouter />}
-                </ErrorBoundary>
+                <SplashGate>
+                  <ErrorBoundary
+                    onError={services.reportError}
+                    fallbackRender={({ resetErrorBoundary }) => (
+                      <RecoveryScreen onRestart={resetErrorBoundary} />
+                    )}
+                  >
+                    <SessionRouter />
+                  </ErrorBoundary>
+                </SplashGate>
                 <ToastHost />
               </SessionProvider>
             </DeviceSettingsContext>

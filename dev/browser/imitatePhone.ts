@@ -1,9 +1,12 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 /** Removes the differences between react-native-web and a phone that the app would run into. */
 export function imitatePhone(): void {
   // The bottom sheet's input calls this on blur, and react-native-web has only its older name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // react-native-web lacks this, and a browser has no native dialogs to restyle.
+  Object.assign(Appearance, { setColorScheme: () => undefined });
 
   // A browser scrolls even a clipped container to reveal a focused element.
   document.addEventListener(
