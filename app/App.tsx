@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/toasts';
+import { LocaleProvider } from '@/hooks/LocaleProvider';
 import { SessionProvider } from '@/hooks/SessionProvider';
 import { DeviceSettingsContext } from '@/hooks/useDeviceSettings';
 import { ServicesContext } from '@/hooks/useServices';
@@ -41,7 +42,9 @@ export function App({ services }: { services: Services }): ReactElement {
                       <RecoveryScreen onRestart={resetErrorBoundary} />
                     )}
                   >
-                    <SessionRouter />
+                    <LocaleProvider>
+                      <SessionRouter />
+                    </LocaleProvider>
                   </ErrorBoundary>
                 </SplashGate>
                 <ToastHost />

@@ -47,7 +47,6 @@ export function LabelSheet({ label }: { label: Label }): ReactElement {
       <TextField
         label="Singular"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => pluralRef.current?.focus()}
         {...form.bindField('text')}
         onChange={(text) => form.setValues(changeSingular(form.values, initialValues, text))}

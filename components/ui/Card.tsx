@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Touchable } from './Touchable';
 
-interface CardProps extends Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+interface CardProps extends Pick<
+  PressableProps,
+  'accessibilityActions' | 'onAccessibilityAction' | 'onPressIn'
+> {
   children: ReactNode;
   onPress?: () => void;
   onLongPress?: () => void;

@@ -22,6 +22,7 @@ export function List<Item>({ hasFloatingButton, ...props }: ListProps<Item>): Re
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={250}
         {...props}
         contentContainerStyle={{
           paddingHorizontal: gutter,

@@ -76,7 +76,6 @@ export function MaterialSheet({ jobId, line }: MaterialSheetProps): ReactElement
         label="Name"
         placeholder="What did you use?"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => quantityRef.current?.focus()}
         {...form.bindField('name')}
       />
@@ -94,7 +93,6 @@ export function MaterialSheet({ jobId, line }: MaterialSheetProps): ReactElement
           label="Quantity"
           kind="decimal"
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => unitRef.current?.focus()}
           {...form.bindField('quantity')}
         />
@@ -105,7 +103,6 @@ export function MaterialSheet({ jobId, line }: MaterialSheetProps): ReactElement
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => unitPriceRef.current?.focus()}
           {...form.bindField('unit')}
         />

@@ -65,7 +65,6 @@ export function TripFormSheet({
           label={`Start odometer (${unit})`}
           kind="decimal"
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => endOdometerRef.current?.focus()}
           {...form.bindField('startOdometer')}
         />
