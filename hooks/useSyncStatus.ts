@@ -6,9 +6,9 @@ import type { SyncStatus } from '@/stores/syncStatusStore';
 import { useOpenWorkspace } from './useOpenWorkspace';
 
 /** Re-renders on every sync. Call it in a small component, or use `useIsOnline`. */
-export function useSyncStatus(): SyncStatus {
+export function useSyncStatus(): Omit<SyncStatus, 'lastSyncedAt'> {
   return useStore(
     useOpenWorkspace().replica.statusStore,
-    useShallow((status) => status),
+    useShallow(({ lastSyncedAt: _, ...status }) => status),
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,7 +11,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { sortByField } from '@/models/sorting';
 
 /** The board's counts as of now, whatever the report's period. */
-export function JobsByStatus(): ReactElement {
+export const JobsByStatus = memo(function JobsByStatus(): ReactElement {
   const labels = useLabels();
   const jobs = useRecords('job');
   const statuses = useRecords('status');
@@ -48,7 +48,7 @@ export function JobsByStatus(): ReactElement {
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 14 },

@@ -6,13 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useLastSyncedAt } from '@/hooks/useLastSyncedAt';
 import { useLocale } from '@/hooks/useLocale';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
 import { formatDay, formatInstant } from '@/models/dateFormat';
 import { toCalendarDate } from '@/models/dates';
-import type { SyncStatus } from '@/stores/syncStatusStore';
 
 const SUMMARIES = {
   storageFull: {
@@ -47,7 +47,7 @@ const SUMMARIES = {
   },
 } as const;
 
-function getSummaryKey(status: SyncStatus): keyof typeof SUMMARIES {
+function getSummaryKey(status: ReturnType<typeof useSyncStatus>): keyof typeof SUMMARIES {
   if (status.hasStorageError) return 'storageFull';
   if (!status.isOnline) return 'offline';
   if (status.rejectedChangeCount > 0) return 'rejected';
@@ -58,6 +58,7 @@ export function SyncSummaryCard(): ReactElement {
   const locale = useLocale();
   const today = useToday();
   const status = useSyncStatus();
+  const lastSyncedAt = useLastSyncedAt();
   const { refreshing, onRefresh } = useSyncRefresh();
   const { icon, tone, title, message } = SUMMARIES[getSummaryKey(status)];
 
@@ -84,9 +85,9 @@ export function SyncSummaryCard(): ReactElement {
         isLoading={refreshing}
         onPress={onRefresh}
       />
-      {status.lastSyncedAt !== null && (
+      {lastSyncedAt !== null && (
         <Text variant="caption" color="secondary" isCentered>
-          Last synced: {formatSyncTime(new Date(status.lastSyncedAt))}
+          Last synced: {formatSyncTime(new Date(lastSyncedAt))}
         </Text>
       )}
     </Card>

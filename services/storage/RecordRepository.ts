@@ -34,8 +34,8 @@ const SUMMARY_FORMAT: TableFormat<JobSummary> = {
   isItem: (value) =>
     isObject(value) &&
     typeof value.jobId === 'string' &&
-    ['runningTimers', 'openTrips', 'odometerReadings', 'activityDays'].every((field) =>
-      Array.isArray(value[field]),
+    [value.runningTimers, value.openTrips, value.odometerReadings, value.activityDays].every(
+      Array.isArray,
     ),
 };
 
@@ -52,12 +52,15 @@ export class RecordRepository {
   ) {}
 
   async load(): Promise<void> {
-    const rootTables = await this.tables.readTables(ROOT_ENTITIES, RECORD_FORMAT);
+    const [rootTables, [summaries], materials] = await Promise.all([
+      this.tables.readTables(ROOT_ENTITIES, RECORD_FORMAT),
+      this.tables.readTables(['summary'], SUMMARY_FORMAT),
+      this.storage.readValue(RECENT_MATERIALS_KEY, Array.isArray),
+    ]);
     this.rootTables = Object.fromEntries(
       ROOT_ENTITIES.map((entity, index) => [entity, rootTables[index]]),
     ) as typeof this.rootTables;
-    this.summaries = (await this.tables.readTables(['summary'], SUMMARY_FORMAT))[0]!;
-    const materials = await this.storage.readValue(RECENT_MATERIALS_KEY, Array.isArray);
+    this.summaries = summaries!;
     this.recentMaterials = materials ?? [];
   }
 

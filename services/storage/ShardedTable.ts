@@ -7,7 +7,7 @@ const MAX_LENGTH = 64_000;
 
 interface Shard<Item> {
   index: number;
-  items: Map<string, Item>;
+  items: Item[];
   /** Serialized length. Measured when the shard is first written to. */
   length?: number;
 }
@@ -17,7 +17,7 @@ function measureLength(value: unknown): number {
 }
 
 function getShardLength<Item>(shard: Shard<Item>): number {
-  shard.length ??= measureLength([...shard.items.values()]);
+  shard.length ??= measureLength(shard.items);
   return shard.length;
 }
 
@@ -36,12 +36,12 @@ export class ShardedTable<Item> {
     storedShards: Item[][] = [],
   ) {
     for (const items of storedShards) {
-      const shard = this.addShard();
+      const shard = this.addShard(items);
       for (const item of items) {
         const id = getId(item);
-        this.shardById.get(id)?.items.delete(id);
+        const outdatedShard = this.shardById.get(id);
+        if (outdatedShard) this.removeItem(outdatedShard, id);
         this.shardById.set(id, shard);
-        shard.items.set(id, item);
       }
     }
   }
@@ -51,34 +51,41 @@ export class ShardedTable<Item> {
   }
 
   getItem(id: string): Item | undefined {
-    return this.shardById.get(id)?.items.get(id);
+    return this.shardById.get(id)?.items.find((item) => this.getId(item) === id);
   }
 
   listItems(): Item[] {
-    return this.shards.flatMap((shard) => [...shard.items.values()]);
+    return this.shards.flatMap((shard) => shard.items);
   }
 
   toMap(): Map<string, Item> {
     const map = new Map<string, Item>();
-    for (const shard of this.shards) shard.items.forEach((item, id) => map.set(id, item));
+    for (const shard of this.shards) {
+      for (const item of shard.items) map.set(this.getId(item), item);
+    }
     return map;
   }
 
   setItem(item: Item): void {
     const id = this.getId(item);
     const length = measureLength(item);
-    let shard = this.shardById.get(id);
-    if (shard) {
-      shard.length = getShardLength(shard) - measureLength(shard.items.get(id));
-      if (shard.items.size > 1 && shard.length + length > MAX_LENGTH) {
-        shard.items.delete(id);
-        this.dirtyShards.add(shard);
-        shard = undefined;
+    const currentShard = this.shardById.get(id);
+    if (currentShard) {
+      const { items } = currentShard;
+      const index = items.findIndex((other) => this.getId(other) === id);
+      const otherLength = getShardLength(currentShard) - measureLength(items[index]);
+      this.dirtyShards.add(currentShard);
+      if (items.length === 1 || otherLength + length <= MAX_LENGTH) {
+        items[index] = item;
+        currentShard.length = otherLength + length;
+        return;
       }
+      this.removeItem(currentShard, id);
+      currentShard.length = otherLength;
     }
-    shard ??= this.findShardWithSpace(length);
+    const shard = this.findShardWithSpace(length);
     shard.length = getShardLength(shard) + length;
-    shard.items.set(id, item);
+    shard.items.push(item);
     this.shardById.set(id, shard);
     this.dirtyShards.add(shard);
   }
@@ -87,7 +94,7 @@ export class ShardedTable<Item> {
   listDirtyEntries(): StoredEntry[] {
     return [...this.dirtyShards]
       .sort((first, second) => second.index - first.index)
-      .map((shard) => [`${this.keyPrefix}/${shard.index}`, [...shard.items.values()]]);
+      .map((shard) => [`${this.keyPrefix}/${shard.index}`, shard.items]);
   }
 
   markWritten(): void {
@@ -97,11 +104,15 @@ export class ShardedTable<Item> {
   private findShardWithSpace(length: number): Shard<Item> {
     const lastShard = this.shards[this.shards.length - 1];
     const hasSpace = lastShard && getShardLength(lastShard) + length <= FILL_LENGTH;
-    return hasSpace ? lastShard : this.addShard();
+    return hasSpace ? lastShard : this.addShard([]);
   }
 
-  private addShard(): Shard<Item> {
-    const shard = { index: this.shards.length, items: new Map<string, Item>() };
+  private removeItem(shard: Shard<Item>, id: string): void {
+    shard.items = shard.items.filter((item) => this.getId(item) !== id);
+  }
+
+  private addShard(items: Item[]): Shard<Item> {
+    const shard = { index: this.shards.length, items };
     this.shards.push(shard);
     return shard;
   }

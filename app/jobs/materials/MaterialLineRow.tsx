@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { EntryValue } from '@/app/jobs/EntryValue';
 import { ListRow } from '@/components/ui/ListRow';
@@ -20,7 +20,10 @@ interface MaterialLineRowProps {
   showsJob?: boolean;
 }
 
-export function MaterialLineRow({ line, showsJob }: MaterialLineRowProps): ReactElement {
+export const MaterialLineRow = memo(function MaterialLineRow({
+  line,
+  showsJob,
+}: MaterialLineRowProps): ReactElement {
   const locale = useLocale();
   const { currency } = useWorkspace();
   const jobTitle = useJobTitle(showsJob ? line.jobId : null);
@@ -39,4 +42,4 @@ export function MaterialLineRow({ line, showsJob }: MaterialLineRowProps): React
       onPress={() => openOverlay(<MaterialSheet jobId={line.jobId} line={line} />)}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { EntryValue } from '@/app/jobs/EntryValue';
 import { useOpenEntrySheet } from '@/app/jobs/useOpenEntrySheet';
@@ -23,7 +23,10 @@ interface TimeEntryRowProps {
   showsJob?: boolean;
 }
 
-export function TimeEntryRow({ entry, showsJob }: TimeEntryRowProps): ReactElement {
+export const TimeEntryRow = memo(function TimeEntryRow({
+  entry,
+  showsJob,
+}: TimeEntryRowProps): ReactElement {
   const locale = useLocale();
   const today = useToday();
   const employeeName = useRecord('member', entry.memberId)?.name ?? '';
@@ -47,4 +50,4 @@ export function TimeEntryRow({ entry, showsJob }: TimeEntryRowProps): ReactEleme
       onPress={() => openEntrySheet(entry, <TimeEntrySheet jobId={entry.jobId} entry={entry} />)}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { EntryValue } from '@/app/jobs/EntryValue';
 import { useOpenEntrySheet } from '@/app/jobs/useOpenEntrySheet';
@@ -27,7 +27,7 @@ function formatReadings({ startOdometer, endOdometer, unit }: Trip, locale: stri
   return `${formatOdometer(startOdometer, locale)} → ${formatOdometer(endOdometer, locale)}`;
 }
 
-export function TripRow({ trip, showsJob }: TripRowProps): ReactElement {
+export const TripRow = memo(function TripRow({ trip, showsJob }: TripRowProps): ReactElement {
   const locale = useLocale();
   const today = useToday();
   const vehicleName = useRecord('vehicle', trip.vehicleId)?.name;
@@ -56,4 +56,4 @@ export function TripRow({ trip, showsJob }: TripRowProps): ReactElement {
       onPress={() => openEntrySheet(trip, <TripSheet jobId={trip.jobId} trip={trip} />)}
     />
   );
-}
+});
