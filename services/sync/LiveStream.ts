@@ -5,7 +5,7 @@ import type { Socket } from './ports';
 import type { SyncContext } from './SyncContext';
 import { Timer } from './Timer';
 
-export const SILENCE_TIMEOUT_MS = 15_000;
+const SILENCE_TIMEOUT_MS = 15_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 /** The token expired or the membership ended. A pull refreshes the first and detects the second. */
 const AUTHORIZATION_CLOSE_CODES = [4401, 4403];

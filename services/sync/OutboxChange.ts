@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { REFERENCE_FIELDS } from '@/models/fieldSchemas';
 import type { Change, ErrorCode } from '@/services/api/generated/types.gen';
 
@@ -69,36 +67,14 @@ export function dependsOnAny(change: OutboxChange, recordIds: ReadonlySet<unknow
   );
 }
 
-/** Returns the changes that cannot be applied without `change`, directly or indirectly. */
-export function listDependants(change: OutboxChange, changes: OutboxChange[]): OutboxChange[] {
-  if (!change.isCreation) return [];
-  const createdIds = new Set([change.id]);
+/** Returns the `changes` that cannot be applied without one of `parents`, directly or indirectly. */
+export function listDependants(parents: OutboxChange[], changes: OutboxChange[]): OutboxChange[] {
+  const createdIds = new Set(parents.filter((parent) => parent.isCreation).map(({ id }) => id));
+  if (createdIds.size === 0) return [];
   for (;;) {
     const dependants = changes.filter((other) => dependsOnAny(other, createdIds));
     const previousCount = createdIds.size;
     for (const other of dependants) if (other.isCreation) createdIds.add(other.id);
     if (createdIds.size === previousCount) return dependants;
   }
-}
-
-/**
- * Returns the rejected `change` as a pending one that agrees with the later edits of its record, or
- * null if they do not affect it. A creation takes their values; an update loses the fields they set.
- */
-export function repairChange(
-  change: OutboxChange,
-  changes: OutboxChange[],
-  createId: () => string,
-): OutboxChange | null {
-  const fields = { ...change.fields };
-  for (const later of changes) {
-    if (later.id !== change.id || later.sequence <= change.sequence) continue;
-    for (const [field, value] of Object.entries(later.fields)) {
-      if (!change.isCreation) delete fields[field];
-      else if (field !== 'deletedAt') fields[field] = value;
-    }
-  }
-  if (shallow(fields, change.fields)) return null;
-  // An earlier attempt may have been applied, and the server ignores a repeated `changeId`.
-  return { ...change, changeId: createId(), fields, rejection: undefined };
 }

@@ -10,7 +10,8 @@ import {
 import { validateCreationFields, validateFields } from '@/models/validation';
 import { selectRecord } from '@/stores/recordStore';
 
-import { isLimitErrorCode, type OutboxChange, repairChange } from './OutboxChange';
+import type { OutboxChange } from './OutboxChange';
+import { repairBlockedChanges } from './repair';
 import type { SyncContext } from './SyncContext';
 
 export type RecordWrite =
@@ -83,18 +84,6 @@ function buildDrafts({ replica, ports }: SyncContext, writes: RecordWrite[]): Dr
   return drafts;
 }
 
-async function repairRejectedChanges(context: SyncContext, drafts: Draft[]): Promise<void> {
-  const { outbox } = context.replica;
-  const recordIds = new Set(drafts.map((draft) => draft.id));
-  const repairs = outbox.changes.flatMap((change) => {
-    if (!change.rejection || !recordIds.has(change.id)) return [];
-    // No edit brings a new record under the plan's limit.
-    if (change.isCreation && isLimitErrorCode(change.rejection.errorCode)) return [];
-    return repairChange(change, outbox.changes, context.ports.createId) ?? [];
-  });
-  if (repairs.length > 0) await outbox.replace(repairs);
-}
-
 export function createRecordWriter(context: SyncContext, onWrite: () => void): RecordWriter {
   const { replica, ports, files } = context;
 
@@ -104,8 +93,8 @@ export function createRecordWriter(context: SyncContext, onWrite: () => void): R
       if (drafts.length === 0) return;
       await replica.loadJobs(drafts.flatMap((draft) => draft.jobId ?? []));
       await replica.outbox.append(drafts);
-      // The write has succeeded. A repair that fails here is repeated by Retry.
-      await repairRejectedChanges(context, drafts).catch(ports.reportError);
+      // The write has succeeded. A repair that fails here is repeated by the next write.
+      await repairBlockedChanges(context).catch(ports.reportError);
       replica.publish(drafts);
       onWrite();
     });

@@ -1,6 +1,7 @@
 import { toMediaId } from '@/models/mediaAddress';
 
-import { getMediaAddress, listDependants, repairChange } from './OutboxChange';
+import { getMediaAddress, listDependants } from './OutboxChange';
+import { repairChange } from './repair';
 import type { SyncContext } from './SyncContext';
 import type { SyncEngine } from './SyncEngine';
 
@@ -38,7 +39,7 @@ export function createSyncActions(context: SyncContext, engine: SyncEngine): Syn
       replica.runExclusive(async () => {
         const change = outbox.findChange(changeId);
         if (!change?.rejection) return;
-        const dependants = listDependants(change, outbox.changes);
+        const dependants = listDependants([change], outbox.changes);
         const discarded = [...dependants, change];
         try {
           // Dependants go first, so that an interruption leaves none without its parent.

@@ -1,8 +1,9 @@
+import { REQUEST_TIMEOUT_MS } from '@/services/api/ApiConnection';
 import { ApiError, hasErrorCode, NetworkError } from '@/services/api/errors';
 import type { ChangeResult, StreamFrame } from '@/services/api/generated/types.gen';
 import { StorageError } from '@/services/storage/ScopedStorage';
 
-import { calculateRetryDelayMs } from './backoff';
+import { calculateRetryDelayMs, calculateTimeoutMs } from './backoff';
 import { LiveStream } from './LiveStream';
 import type { MediaCache } from './MediaCache';
 import {
@@ -20,7 +21,7 @@ import type { SyncContext } from './SyncContext';
 import { Timer } from './Timer';
 import { Uploader } from './Uploader';
 
-export const POLL_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
 
 /** Decides when to push and pull. Pushes, pulls and frames go through one serial queue. */
 export class SyncEngine {
@@ -60,11 +61,14 @@ export class SyncEngine {
       ports.connectivity.subscribe((isConnected) => {
         if (isConnected === this.isConnected) return;
         this.isConnected = isConnected;
+        this.failureCount = 0;
         this.setOnline(isConnected);
         this.handleDeviceChange();
       }),
       ports.foregroundState.subscribe((isForeground) => {
         this.isForeground = isForeground;
+        // A suspended app's uploads fail without any change of connection.
+        if (isForeground) this.uploader.restartAll();
         this.handleDeviceChange();
       }),
       replica.outboxStore.subscribe((state, previous) => {
@@ -120,6 +124,7 @@ export class SyncEngine {
 
   private async exchangeChanges(): Promise<void> {
     const { checkpoint } = this.context.replica;
+    const timeoutMs = calculateTimeoutMs(this.failureCount, REQUEST_TIMEOUT_MS);
     do {
       if (checkpoint.values.isRecoveryPending) {
         await completeRecovery(this.context);
@@ -127,24 +132,24 @@ export class SyncEngine {
       }
       try {
         // The first pull measures the clock offset and learns the restore generation.
-        if (checkpoint.values.isFirstSyncComplete) await this.pushBatches();
+        if (checkpoint.values.isFirstSyncComplete) await this.pushBatches(timeoutMs);
       } catch (error) {
         if (!(error instanceof ApiError) || error.statusCode === 401) throw error;
         // A push that keeps failing must not hide the team's changes.
-        await pullPages(this.context);
+        await pullPages(this.context, timeoutMs);
         if (checkpoint.values.isRecoveryPending) continue;
         throw error;
       }
-      await pullPages(this.context);
+      await pullPages(this.context, timeoutMs);
     } while (checkpoint.values.isRecoveryPending || this.hasSendableChanges());
   }
 
-  private async pushBatches(): Promise<void> {
+  private async pushBatches(timeoutMs: number): Promise<void> {
     // After a refusal of a whole batch, this many changes go singly.
     let singleCount = 0;
     for (let batch = this.selectBatch(); batch.length > 0; batch = this.selectBatch()) {
       if (singleCount-- > 0) batch = batch.slice(0, 1);
-      const isAccepted = await pushBatch(this.context, batch, (change, result) =>
+      const isAccepted = await pushBatch(this.context, batch, timeoutMs, (change, result) =>
         this.handleRejection(change, result),
       );
       if (!isAccepted) singleCount = batch.length;

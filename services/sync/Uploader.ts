@@ -1,11 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { toMediaId } from '@/models/mediaAddress';
-import { type ApiError, isContentRefusal } from '@/services/api/errors';
+import { type ApiError, isContentRefusal, NetworkError } from '@/services/api/errors';
 import { uploadPhoto } from '@/services/api/generated/sdk.gen';
 import type { UploadState } from '@/stores/outboxStore';
 
-import { calculateRetryDelayMs } from './backoff';
+import { calculateRetryDelayMs, calculateTimeoutMs } from './backoff';
 import { getMediaAddress, isTemporarilyRejected } from './OutboxChange';
 import { storeRejections, toRefusalResult } from './push';
 import type { SyncContext } from './SyncContext';
@@ -26,6 +26,8 @@ interface Upload {
 export class Uploader {
   private readonly uploads = new Map<string, Upload>();
   private isRunning = false;
+  /** Sets the timeout. It describes the link, so it lasts until no upload is waiting. */
+  private networkFailureCount = 0;
 
   constructor(
     private readonly context: SyncContext,
@@ -91,6 +93,7 @@ export class Uploader {
     } catch (error) {
       upload.state = 'failed';
       if (this.context.signal.aborted) return;
+      if (error instanceof NetworkError) this.networkFailureCount += 1;
       if (isContentRefusal(error)) await this.rejectChanges(address, error);
       else if (++upload.failureCount <= MAX_RETRY_COUNT) this.scheduleRetry(upload);
     }
@@ -110,7 +113,7 @@ export class Uploader {
       body: { id, file },
       bodySerializer: () => formData,
       headers: { 'Content-Type': 'multipart/form-data' },
-      timeout: UPLOAD_TIMEOUT_MS,
+      timeout: calculateTimeoutMs(this.networkFailureCount, UPLOAD_TIMEOUT_MS),
       signal,
     });
   }
@@ -143,6 +146,7 @@ export class Uploader {
       const initialState = change.rejection ? 'failed' : 'pending';
       uploadStates.set(address, this.uploads.get(address)?.state ?? initialState);
     }
+    if (uploadStates.size === 0) this.networkFailureCount = 0;
     if (!shallow(uploadStates, previousStates)) outboxStore.setState({ uploadStates });
   }
 }

@@ -71,7 +71,7 @@ export function listUnsentChanges(changes: OutboxChange[], state: RecordState): 
     );
   const rejectedChanges = changes.flatMap((change) => {
     if (!change.rejection) return [];
-    const dependants = listDependants(change, changes).filter((other) => other.id !== change.id);
+    const dependants = listDependants([change], changes).filter((other) => other.id !== change.id);
     const { rejection } = change;
     return {
       ...describeChanges([change], state),

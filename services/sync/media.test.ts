@@ -67,6 +67,7 @@ test('an upload is retried after 2, 4, 8, 16, 32 and 60 s, and then fails', asyn
 test.each([
   ['a retry by the user', (device, address) => device.actions.retryUpload(address)],
   ['a reconnect', ({ ports }) => [false, true].forEach(ports.connectivity.setValue)],
+  ['a return to the app', ({ ports }) => [false, true].forEach(ports.foregroundState.setValue)],
 ])('a failed upload starts again on %s', async (_, trigger) => {
   const device = await startWithFailingUploads();
   const address = await addPhoto(device);

@@ -57,13 +57,19 @@ export function completeRecovery({ replica }: SyncContext): Promise<void> {
 }
 
 /** Pulls every page. Stops, with `isRecoveryPending` set, if the server has been restored. */
-export async function pullPages(context: SyncContext): Promise<void> {
+export async function pullPages(context: SyncContext, timeoutMs: number): Promise<void> {
   const { api, replica, ports, signal } = context;
   const { checkpoint, statusStore } = replica;
   for (;;) {
     const { cursor: since, restoreGeneration } = checkpoint.values;
     const query = { workspaceId: replica.author.workspaceId, since };
-    const { data } = await pullChanges({ client: api.client, query, signal, throwOnError: true });
+    const { data } = await pullChanges({
+      client: api.client,
+      query,
+      signal,
+      timeout: timeoutMs,
+      throwOnError: true,
+    });
     checkpoint.recordServerTime(data.serverTime, ports.clock.getTime());
     if (restoreGeneration !== null && data.restoreGeneration !== restoreGeneration) {
       return replica.runExclusive(() => checkpoint.startRecovery(data.restoreGeneration));

@@ -2,24 +2,20 @@ import { type ApiError, isContentRefusal } from '@/services/api/errors';
 import { pushChanges } from '@/services/api/generated/sdk.gen';
 import type { ChangeResult, PushResponse } from '@/services/api/generated/types.gen';
 
-import {
-  type Acknowledgement,
-  dependsOnAny,
-  isLimitErrorCode,
-  type OutboxChange,
-  repairChange,
-} from './OutboxChange';
+import { type Acknowledgement, dependsOnAny, type OutboxChange } from './OutboxChange';
+import { isRepairable, repairBlockedChanges, repairChange } from './repair';
 import type { SyncContext } from './SyncContext';
 
 /** Called for each change that was rejected, with its state before the rejection. */
-export type RejectionListener = (change: OutboxChange, result: ChangeResult) => void;
+type RejectionListener = (change: OutboxChange, result: ChangeResult) => void;
 
 /** Stores the rejections among `results`. Call within `runExclusive`. */
 export async function storeRejections(
-  { replica, ports }: SyncContext,
+  context: SyncContext,
   results: ChangeResult[],
   onRejection?: RejectionListener,
 ): Promise<void> {
+  const { replica, ports } = context;
   const { outbox, checkpoint } = replica;
   const uncreatedIds = new Set<string>();
   const replacements: OutboxChange[] = [];
@@ -34,15 +30,18 @@ export async function storeRejections(
     const { statusCode, field, message } = result;
     const errorCode = result.errorCode ?? 'bad_request';
     const rejection = { statusCode, errorCode, field, message, cursor: checkpoint.values.cursor };
-    const canRepair = !(change.isCreation && isLimitErrorCode(errorCode));
-    const repaired = canRepair ? repairChange(change, outbox.changes, ports.createId) : null;
-    replacements.push(repaired ?? { ...change, rejection });
+    const rejected = { ...change, rejection };
+    const repaired = isRepairable(rejected)
+      ? repairChange(change, outbox.changes, ports.createId)
+      : null;
+    replacements.push(repaired ?? rejected);
     if (!repaired) rejections.push([change, result]);
   }
   if (replacements.length === 0) return;
   await outbox.replace(replacements);
   replica.publish(replacements);
   for (const rejection of rejections) onRejection?.(...rejection);
+  await repairBlockedChanges(context);
 }
 
 function acknowledgeChanges(context: SyncContext, batch: OutboxChange[], response: PushResponse) {
@@ -63,6 +62,7 @@ function acknowledgeChanges(context: SyncContext, batch: OutboxChange[], respons
 export async function pushBatch(
   context: SyncContext,
   batch: OutboxChange[],
+  timeoutMs: number,
   onRejection: RejectionListener,
 ): Promise<boolean> {
   const { api, replica, ports, signal } = context;
@@ -78,7 +78,13 @@ export async function pushBatch(
     })),
   };
   try {
-    const { data } = await pushChanges({ client: api.client, body, signal, throwOnError: true });
+    const { data } = await pushChanges({
+      client: api.client,
+      body,
+      signal,
+      timeout: timeoutMs,
+      throwOnError: true,
+    });
     replica.checkpoint.recordServerTime(data.serverTime, ports.clock.getTime());
     await replica.runExclusive(async () => {
       acknowledgeChanges(context, batch, data);

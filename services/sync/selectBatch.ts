@@ -1,6 +1,6 @@
 import { dependsOnAny, getMediaAddress, isRetryDue, type OutboxChange } from './OutboxChange';
 
-export const MAX_BATCH_CHANGE_COUNT = 500;
+const MAX_BATCH_CHANGE_COUNT = 500;
 /** At 3 bytes a character this is well under the server's 2 MB, and sendable within the timeout. */
 const MAX_BATCH_LENGTH = 250_000;
 

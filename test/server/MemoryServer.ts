@@ -27,6 +27,10 @@ export class MemoryServer implements Transport {
     isOffline: false,
     /** Real time before a request is processed. At the request's timeout it fails at once. */
     delayMs: 0,
+    /** How long a transfer takes on a slow link. A shorter timeout fails; no real time passes. */
+    transferMs: 0,
+    /** Like `transferMs`, for uploads only. */
+    uploadTransferMs: 0,
     /** Requests are processed and their replies are lost. */
     losesReplies: false,
     /** Every token, the refresh token included, gets 401. */
@@ -100,8 +104,10 @@ export class MemoryServer implements Transport {
 
   readonly httpAdapter: AxiosAdapter = async (config) => {
     const { delayMs, isOffline, losesReplies } = this.switches;
+    const transferMs = this.switches[config.data instanceof FormData ? 'uploadTransferMs' : 'transferMs'];
     if (isOffline) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
-    if (delayMs >= config.timeout) throw new AxiosError('timeout', 'ECONNABORTED', config);
+    const isTimedOut = delayMs + transferMs >= config.timeout;
+    if (isTimedOut) throw new AxiosError('timeout', 'ECONNABORTED', config);
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
     const { status, data } = await this.handleRequest(config);
     if (losesReplies) throw new AxiosError('Network Error', 'ERR_NETWORK', config);

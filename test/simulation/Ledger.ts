@@ -4,7 +4,7 @@ import type { OutboxChange } from '@/services/sync/OutboxChange';
 /** `unknown`: the app was killed before the write resolved, so either result is correct. */
 export type WriteOutcome = 'saved' | 'failed' | 'unknown';
 
-export interface LedgerEntry {
+interface LedgerEntry {
   deviceName: string;
   outcome: WriteOutcome;
   isCreation: boolean;

@@ -7,7 +7,7 @@ import { signIn } from '../server/accounts';
 import { FaultyNetwork } from './FaultyNetwork';
 import type { Random } from './Random';
 
-export const KILLED_MESSAGE = 'The app was killed';
+const KILLED_MESSAGE = 'The app was killed';
 
 /** A phone that runs the real session. Its storage, tokens and files outlive each process. */
 export class SimulatedDevice {

@@ -24,8 +24,7 @@ function mapRecordsById(page: PullResponse): Map<string, any> {
 export function listAttentionChanges(device: SimulatedDevice): OutboxChange[] {
   const { changes } = device.app.replica.outbox;
   const rejected = changes.filter((change) => change.rejection);
-  const shown = new Set([...rejected, ...rejected.flatMap((one) => listDependants(one, changes))]);
-  return [...shown];
+  return [...new Set([...rejected, ...listDependants(rejected, changes)])];
 }
 
 export function assertRejectionsAreJustified(changes: OutboxChange[], page: PullResponse) {

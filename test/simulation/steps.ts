@@ -28,7 +28,7 @@ const STEP_WEIGHTS = {
   deliverLateRequests: 3,
 };
 
-export interface StepContext {
+interface StepContext {
   device: SimulatedDevice;
   random: Random;
   ledger: Ledger;
@@ -77,7 +77,7 @@ async function resolveRejection({ device, random, ledger }: StepContext) {
   const choice = random.drawItem(['retry', 'edit', 'discard']);
   ledger.countEvent(`${choice}Rejection`);
   if (choice === 'discard') {
-    ledger.discardedChanges.push(change, ...listDependants(change, changes));
+    ledger.discardedChanges.push(change, ...listDependants([change], changes));
     await attempt(device, () => actions.discardChange(change.changeId));
   } else if (choice === 'edit' && change.rejection.field === 'end') {
     const end = new Date(Date.parse(change.fields.start as string) + 60_000).toISOString();
