@@ -23,6 +23,8 @@ def create_database_engine(database_url: str, *, setup_sql: str, **options: Any)
     """Create an engine that runs `setup_sql` once on each new connection."""
     engine = create_engine(
         database_url,
+        # The connection that was used last has its statements prepared and its caches warm.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         **options,
