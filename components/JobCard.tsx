@@ -14,6 +14,7 @@ import { useDeadlineBadge } from '@/hooks/useDeadlineBadge';
 import { useJobSummary } from '@/hooks/useJobSummary';
 import { useLabels } from '@/hooks/useLabels';
 import { useRecord } from '@/hooks/useRecord';
+import { useRecordReader } from '@/hooks/useRecordReader';
 import { useServices } from '@/hooks/useServices';
 import { formatJobNumber } from '@/models/jobNumber';
 import {
@@ -40,6 +41,7 @@ export const JobCard = memo(function JobCard({ job, showsStatus }: JobCardProps)
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   const { haptics } = useServices();
+  const reader = useRecordReader();
   const labels = useLabels();
   const customer = useRecord('customer', job.customerId);
   const assignee = useRecord('member', job.assigneeId);
@@ -63,6 +65,11 @@ export const JobCard = memo(function JobCard({ job, showsStatus }: JobCardProps)
     assignee?.name,
   ];
 
+  /** Lets the job open complete. If the read fails, its screen repeats it and shows the error. */
+  function preloadRecords(): void {
+    reader.readJobRecords(job.id).catch(() => undefined);
+  }
+
   function openStatusSheet(): void {
     haptics.playFeedback('impact');
     openOverlay(<JobStatusSheet jobId={job.id} />);
@@ -73,6 +80,7 @@ export const JobCard = memo(function JobCard({ job, showsStatus }: JobCardProps)
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={openStatusSheet}
+      onPressIn={preloadRecords}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
       onLongPress={openStatusSheet}
       style={styles.card}

@@ -1,6 +1,8 @@
-import { useLocales } from 'expo-localization';
+import { use } from 'react';
+
+import { LocaleContext } from './LocaleProvider';
 
 /** Returns the phone's BCP 47 language tag, for `Intl`. */
 export function useLocale(): string {
-  return useLocales()[0].languageTag;
+  return use(LocaleContext);
 }
