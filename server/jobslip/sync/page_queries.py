@@ -4,6 +4,7 @@ from typing import Any
 
 from sqlalchemy import Boolean, Column, Date, DateTime, Integer, String, text
 
+from jobslip.models import Workspace
 from jobslip.models.base import VERSION_INDEX_PREDICATE
 from jobslip.sync.entities import ENTITIES, Entity
 from jobslip.sync.row_store import get_table, get_workspace_column
@@ -59,7 +60,7 @@ SELECT_STATE = text("""
     SELECT latest_version, restore_generation
     FROM workspaces JOIN members ON members.workspace_id = workspaces.id
     WHERE workspaces.id = :workspace_id AND user_id = :user_id AND active
-""")
+""").columns(Workspace.latest_version, Workspace.restore_generation)
 SELECT_PAGE_END = text(f"{_VERSIONS_SQL} ORDER BY version OFFSET :row_count - 1 LIMIT 1")
 # One statement, so that the rows, `latest_version` and the members come from one snapshot.
 # `OFFSET 0` keeps the planner from building `changes_json` once for each reference to it.

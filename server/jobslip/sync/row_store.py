@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Column, Table, TextClause, text
+from sqlalchemy import Column, Table, TextClause, TextualSelect, text
 from sqlalchemy.orm import Session
 
 from jobslip.models import Base
@@ -83,15 +83,17 @@ def _get_dependency_index(model: Model) -> int:
 
 
 @cache
-def _build_select(model: Model) -> TextClause:
+def _build_select(model: Model) -> TextualSelect:
     """Look up each id alone. With `id = ANY(...)`, the planner may scan the whole workspace."""
+    columns = get_table(model).columns
+    column_names = ", ".join(f'"{column.name}"' for column in columns)
     return text(f"""
         SELECT stored.* FROM json_array_elements_text(CAST(:ids AS json)) AS ids, LATERAL (
-            SELECT * FROM {model.__tablename__}
+            SELECT {column_names} FROM {model.__tablename__}
             WHERE {get_workspace_column(model).name} = :workspace_id AND id = ids.value::uuid
             LIMIT 1
         ) AS stored
-    """)
+    """).columns(*columns)
 
 
 @cache
