@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { AccessibilityInfo, Appearance } from 'react-native';
 
+import { pressControl } from '@/test/pressControl';
 import { renderApp } from '@/test/renderApp';
-import { pressControl } from '@/test/renderJobDetail';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 

@@ -94,7 +94,7 @@ function PickerField(props: PickedFieldProps & PickerProps & { text?: string }):
 }
 
 /** The platform's picker, for `openOverlay`. */
-export function PickerOverlay({ label, mode, getInitialValue, onPick }: PickerProps): ReactElement {
+function PickerOverlay({ label, mode, getInitialValue, onPick }: PickerProps): ReactElement {
   const { DatePicker } = useServices();
   const { isDark } = useUnistyles().theme;
   const closeOverlay = useCloseOverlay();

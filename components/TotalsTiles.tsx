@@ -10,7 +10,7 @@ import { formatMoney } from '@/models/money';
 import { formatHours, formatMileage } from '@/models/numberFormat';
 import type { Totals } from '@/models/totals';
 
-export type TotalsTile = 'hours' | 'labour' | 'materials' | 'mileage';
+type TotalsTile = 'hours' | 'labour' | 'materials' | 'mileage';
 
 interface TotalsTilesProps {
   totals: Totals;

@@ -16,11 +16,7 @@ import { expect, test } from './support/fixtures';
 import { selectJobAction } from './support/jobActions';
 import { getSwitch, openSetting, pressRow } from './support/settingsActions';
 import { printTicket, supplyImages } from './support/ticketActions';
-
-async function saveSheet(page: Page): Promise<void> {
-  await pressButton(page, 'Save');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
+import { saveSheet } from './support/worklogActions';
 
 test('Customer renamed to Client reads Client in Job Edit and in the printed PDF', async ({
   company,

@@ -13,6 +13,7 @@ import {
   fillTimeSheet,
   getTabTotal,
   logTime,
+  pullTimeEntries,
   saveSheet,
   setStorageFull,
 } from './support/worklogActions';
@@ -20,10 +21,6 @@ import {
 async function createJobAtRate(company: Company, hourlyRate: string): Promise<string> {
   await company.saveRecord('member', { hourlyRate }, company.memberId);
   return company.createJob();
-}
-
-async function pullTimeEntries(company: Company) {
-  return (await company.pullRecords()).timeEntry ?? [];
 }
 
 test('acceptance 3: 09:00 to 11:30 at rate 40 shows 2.5 h and labour 100.00', async ({

@@ -9,28 +9,18 @@ import {
   selectOption,
   setOffline,
 } from './support/actions';
-import type { Company } from './support/api';
 import { expect, test } from './support/fixtures';
-import { getTabTotal, saveSheet } from './support/worklogActions';
+import {
+  createRunningTimer,
+  getTabTotal,
+  pullTimeEntries,
+  saveSheet,
+} from './support/worklogActions';
 
 const MINUTE_MS = 60_000;
 
 function getTimerBar(page: Page) {
   return page.getByTestId('running-timer').and(page.locator(':not([aria-hidden=true] *)'));
-}
-
-async function createRunningTimer(company: Company, jobId: string, elapsedMs: number) {
-  const start = new Date(Date.now() - elapsedMs).toISOString();
-  await company.saveRecord('timeEntry', {
-    jobId,
-    memberId: company.memberId,
-    date: start.slice(0, 10),
-    start,
-  });
-}
-
-async function pullTimeEntries(company: Company) {
-  return (await company.pullRecords()).timeEntry ?? [];
 }
 
 test('a timer started offline survives a restart and rounds to the minute', async ({

@@ -5,7 +5,7 @@ import type { MediaVariant } from '@/services/sync/MediaCache';
 import { useIsOnline } from './useIsOnline';
 import { useOpenWorkspace } from './useOpenWorkspace';
 
-export interface MediaUri {
+interface MediaUri {
   uri: string | null;
   isLoading: boolean;
   hasFailed: boolean;

@@ -6,7 +6,7 @@ import { OverlayProvider } from '@/components/ui/overlays';
 import { createFakeDeviceServices } from '@/test/createFakeDeviceServices';
 import { createTestSession } from '@/test/createTestSession';
 import { buildJob, buildMember, buildTimeEntry, JOB_ID } from '@/test/factories';
-import { flushPromises } from '@/test/waitUntil';
+import { pressControl } from '@/test/pressControl';
 
 import { SessionProvider } from './SessionProvider';
 import { ServicesContext } from './useServices';
@@ -42,18 +42,11 @@ async function renderTimer({ memberId, ...options } = {}) {
   return { ...device, haptics: services.haptics, readEntries };
 }
 
-async function pressButton(name) {
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await flushPromises();
-  });
-}
-
 test('starting and stopping play haptic feedback', async () => {
   const { haptics } = await renderTimer();
 
-  await pressButton('Start');
-  await pressButton('Stop');
+  await pressControl('button', 'Start');
+  await pressControl('button', 'Stop');
 
   expect(haptics.playFeedback.mock.calls).toEqual([['impact'], ['success']]);
 });
@@ -74,11 +67,11 @@ test('a switch keeps the end that another device stored while the dialog was ope
   const runningEntry = buildTimeEntry({ jobId: otherJob.id, end: null });
   const end = '2027-01-04T09:30:00.000Z';
   const device = await renderTimer({ records: { job: [otherJob], timeEntry: [runningEntry] } });
-  await pressButton('Start');
+  await pressControl('button', 'Start');
   device.serverWorkspace.saveRecord('timeEntry', { id: runningEntry.id, end });
   await act(() => device.actions.syncNow());
 
-  await pressButton('Switch timer');
+  await pressControl('button', 'Switch timer');
 
   expect(await device.readEntries()).toHaveLength(1);
   expect(device.getRecord('timeEntry', runningEntry.id).end).toBe(end);
@@ -98,8 +91,8 @@ test('a member cannot switch a timer that a teammate started', async () => {
     records: { member: [teammate], job: [otherJob], timeEntry: [runningEntry] },
   });
 
-  await pressButton('Start');
-  await pressButton('OK');
+  await pressControl('button', 'Start');
+  await pressControl('button', 'OK');
 
   expect(await readEntries()).toEqual([]);
 });

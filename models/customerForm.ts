@@ -6,7 +6,7 @@ import { trimToNull } from './text';
 
 type CustomerFields = Pick<Customer, 'name' | 'phone' | 'email' | 'address' | 'notes'>;
 
-export type CustomerFormValues = Record<keyof CustomerFields, string>;
+type CustomerFormValues = Record<keyof CustomerFields, string>;
 
 export function createCustomerFormValues(customer: Customer | undefined): CustomerFormValues {
   return {

@@ -3,7 +3,7 @@ import type { ImportReport } from '@/services/api/generated/types.gen';
 import { formatCount, type Labels } from './labels';
 import { joinDetails } from './text';
 
-export type ImportOutcome = 'new' | 'duplicate' | 'skipped';
+type ImportOutcome = 'new' | 'duplicate' | 'skipped';
 
 export interface ImportRow {
   rowNumber: number;

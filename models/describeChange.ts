@@ -11,7 +11,7 @@ const IDENTIFYING_FIELDS = ['name', 'title', 'memberId', 'vehicleId'];
 /** Fields that are worded together, or that complete each other's meaning. */
 const COMPANION_FIELDS = ['start', 'end', 'quantity', 'unit', 'unitPrice'];
 
-export interface DescribedChange {
+interface DescribedChange {
   entity: Entity;
   id: string;
   jobId: string | null;

@@ -8,7 +8,7 @@ import { formatDecimalInput, parseDecimal } from './numberParser';
 import type { Member } from './records';
 import { trimToNull } from './text';
 
-export interface EmployeeValues {
+interface EmployeeValues {
   name: string;
   email: string;
   hourlyRate: string;

@@ -2,7 +2,7 @@ import { LabelFieldsSchema } from '@/services/api/generated/schemas.gen';
 
 import { getFieldErrors } from './formErrors';
 
-export interface LabelValues {
+interface LabelValues {
   text: string;
   pluralText: string;
 }

@@ -2,10 +2,10 @@ import { Big } from 'big.js';
 
 import { formatNumber, MAX_DECIMALS } from './numberFormat';
 
-export type DecimalKind = keyof typeof MAX_DECIMALS;
+type DecimalKind = keyof typeof MAX_DECIMALS;
 
 /** `value` is the API's decimal string. `message` is for the user, below the field. */
-export type ParsedDecimal =
+type ParsedDecimal =
   | { status: 'valid'; value: string }
   | {
       status: 'empty' | 'invalid' | 'negative' | 'ambiguous' | 'tooLarge' | 'tooPrecise';

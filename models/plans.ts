@@ -4,7 +4,7 @@ import type { Workspace } from './records';
 
 type Plan = Workspace['plan'];
 
-export const PRO_SEAT_LIMIT = 25;
+const PRO_SEAT_LIMIT = 25;
 
 export const PLAN_NAMES: Record<Plan, string> = { free: 'Free', pro: 'Pro', custom: 'Custom' };
 

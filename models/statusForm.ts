@@ -2,7 +2,7 @@ import { StatusFieldsSchema } from '@/services/api/generated/schemas.gen';
 
 import { getFieldErrors } from './formErrors';
 
-export interface StatusValues {
+interface StatusValues {
   name: string;
   isClosed: boolean;
 }

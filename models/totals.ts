@@ -20,7 +20,7 @@ interface OdometerReadings {
 }
 
 /** Records that are not deleted, from one job or from many. */
-export interface WorkRecords {
+interface WorkRecords {
   timeEntries: readonly (TimeSpan & { jobId: string; memberId: string })[];
   materialLines: readonly PricedQuantity[];
   trips: readonly OdometerReadings[];
@@ -95,7 +95,7 @@ export function calculateMileage(trips: readonly OdometerReadings[]): Mileage {
 }
 
 /** Rounds once per member and job, so that a total over many jobs is the sum of their totals. */
-export function calculateLabourByMember(
+function calculateLabourByMember(
   timeEntries: WorkRecords['timeEntries'],
   { currency, members }: Pricing,
 ): MemberLabour[] {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { JobFilter } from '@/models/board/jobFilter';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 const STORAGE_KEY = 'jobslip/deviceSettings/v1';
@@ -8,7 +9,7 @@ export interface DeviceSettings {
   appearance: 'system' | 'light' | 'dark';
   reminder: { enabled: boolean; time: string; includeWeekends: boolean };
   isReminderOfferAnswered: boolean;
-  boardFilter: 'all' | 'mine' | 'overdue' | 'dueThisWeek';
+  boardFilter: JobFilter;
 }
 
 const DEFAULT_SETTINGS: DeviceSettings = {

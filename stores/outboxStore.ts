@@ -4,7 +4,7 @@ import type { OutboxChange } from '@/services/sync/OutboxChange';
 
 export type UploadState = 'pending' | 'uploading' | 'failed' | 'uploaded';
 
-export interface OutboxState {
+interface OutboxState {
   /** The changes that the server has not acknowledged. */
   changes: OutboxChange[];
   unsentRecordIds: ReadonlySet<string>;
@@ -12,7 +12,7 @@ export interface OutboxState {
   uploadStates: ReadonlyMap<string, UploadState>;
 }
 
-export type OutboxStore = StoreApi<OutboxState>;
+type OutboxStore = StoreApi<OutboxState>;
 
 export function createOutboxStore(): OutboxStore {
   return createStore<OutboxState>(() => ({

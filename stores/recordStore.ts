@@ -37,7 +37,7 @@ export interface RecordState {
   activityRevision: number;
 }
 
-export type RecordStore = StoreApi<RecordState>;
+type RecordStore = StoreApi<RecordState>;
 
 export function createRecordStore(): RecordStore {
   const records = Object.fromEntries(ROOT_ENTITIES.map((entity) => [entity, new Map()]));

@@ -15,7 +15,7 @@ export interface SyncStatus {
   hasStorageError: boolean;
 }
 
-export type SyncStatusStore = StoreApi<SyncStatus>;
+type SyncStatusStore = StoreApi<SyncStatus>;
 
 export function createSyncStatusStore(): SyncStatusStore {
   return createStore<SyncStatus>(() => ({

@@ -30,7 +30,6 @@ export const buildWorkspace = defineFactory('workspace', {
   createdAt: CREATED_AT,
 });
 export const buildMember = defineFactory('member', { name: 'Sam Okafor' });
-export const buildLabel = defineFactory('label', { key: 'job', text: 'Job', pluralText: 'Jobs' });
 export const buildStatus = defineFactory('status', { name: 'Pending', order: 1000 });
 export const buildCustomer = defineFactory('customer', { name: 'Alder Street Bakery' });
 export const buildJob = defineFactory('job', {

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LimitReason } from '@/models/plans';
+
 export type MainTabParams = {
   Jobs: undefined;
   Customers: undefined;
@@ -47,7 +49,7 @@ export type StackParams = {
   Reminder: undefined;
   DeleteAccount: undefined;
   /** `reason` is the limit that opened the screen. */
-  Subscription: { reason?: 'jobLimit' | 'seatLimit' } | undefined;
+  Subscription: { reason?: LimitReason } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

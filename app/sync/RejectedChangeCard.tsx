@@ -11,6 +11,7 @@ import { useLabels } from '@/hooks/useLabels';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import { describeErrorCode } from '@/models/errorMessages';
 import { formatCount } from '@/models/labels';
+import type { LimitReason } from '@/models/plans';
 import type { RejectedChange } from '@/services/sync/listUnsentChanges';
 
 import { ChangeSummary } from './ChangeSummary';
@@ -19,7 +20,7 @@ import { useEditChange } from './useEditChange';
 
 const DEPENDANT_NOUN = { lower: 'more change waits', lowerPlural: 'more changes wait' };
 
-const LIMIT_REASONS: Partial<Record<string, 'jobLimit' | 'seatLimit'>> = {
+const LIMIT_REASONS: Partial<Record<string, LimitReason>> = {
   job_limit_reached: 'jobLimit',
   seat_limit_reached: 'seatLimit',
   pro_required: 'seatLimit',

@@ -55,8 +55,7 @@ test('on paid plans', async ({ company, openDevice }) => {
   await openSetting(page, 'Subscription');
   await upgradeToPro(page);
   await captureScreen(page, 'subscription/pro');
-  const setPlan = ['set-plan', company.workspaceId, 'custom', '--seat-limit', '60'];
-  await company.server.runPython('-m', 'jobslip.cli', ...setPlan);
+  await company.setPlan('custom', '--seat-limit', '60');
   await expect(getText(page, 'Custom plan')).toBeVisible();
   await captureScreen(page, 'subscription/custom');
 });

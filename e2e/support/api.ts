@@ -103,7 +103,13 @@ export class Company {
     await this.saveRecord('label', { text, pluralText }, labelId);
   }
 
-  async upgradeToPro(): Promise<void> {
-    await this.server.runPython('-m', 'jobslip.cli', 'set-plan', this.workspaceId, 'pro');
+  /** Runs the operator's command with its `options`. */
+  async setPlan(plan: 'free' | 'pro' | 'custom', ...options: string[]): Promise<void> {
+    const command = ['set-plan', this.workspaceId, plan, ...options];
+    await this.server.runPython('-m', 'jobslip.cli', ...command);
+  }
+
+  upgradeToPro(): Promise<void> {
+    return this.setPlan('pro');
   }
 }

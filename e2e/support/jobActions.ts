@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton, getTextField, pressButton, setOffline, waitUntilSynced } from './actions';
 import type { Company } from './api';
+import { pressRow } from './settingsActions';
 import { addMaterial } from './worklogActions';
 
 /** Matches the cards that are on screen. Each is named from its number on. */
@@ -19,7 +20,7 @@ export async function searchJobs(page: Page, query: string): Promise<void> {
 
 export async function selectFilter(page: Page, title: string): Promise<void> {
   await pressButton(page, 'Filter');
-  await pressButton(page, new RegExp(`^${title}`));
+  await pressRow(page, title);
 }
 
 export async function pressAndHold(card: Locator): Promise<void> {
@@ -29,7 +30,7 @@ export async function pressAndHold(card: Locator): Promise<void> {
 /** Presses an item of the menu in the toolbar of an open job. */
 export async function selectJobAction(page: Page, title: string): Promise<void> {
   await pressButton(page, 'More');
-  await pressButton(page, new RegExp(`^${title}`));
+  await pressRow(page, title);
 }
 
 /** Saves the job form and waits for the job's Overview. */

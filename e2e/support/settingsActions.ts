@@ -52,6 +52,6 @@ export async function overridePlanDetails(page: Page, overrides: object): Promis
 /** Adds a member on Pro, then ends the plan, which locks nobody out. */
 export async function addMemberToFreeCompany(company: Company): Promise<User> {
   const member = await addMember(company);
-  await company.server.runPython('-m', 'jobslip.cli', 'set-plan', company.workspaceId, 'free');
+  await company.setPlan('free');
   return member.user;
 }

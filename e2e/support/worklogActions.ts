@@ -56,7 +56,7 @@ export async function logTime(page: Page, input: TimeInput): Promise<void> {
 }
 
 /** Opens the material sheet from any tab of Job Detail and fills it in, without saving. */
-export async function fillMaterialSheet(page: Page, input: MaterialInput): Promise<void> {
+async function fillMaterialSheet(page: Page, input: MaterialInput): Promise<void> {
   await openTab(page, 'Materials');
   await pressButton(page, 'Add material');
   await getTextField(page, 'Name').fill(input.name);
@@ -117,23 +117,29 @@ export function createVehicle(company: Company, name = 'Transit van'): Promise<s
   return company.saveRecord('vehicle', { name, odometerUnit: 'mi' });
 }
 
+export async function pullTimeEntries(company: Company) {
+  return (await company.pullRecords()).timeEntry ?? [];
+}
+
+/** Starts the timer of the company's user through the API, `elapsedMs` ago. */
+export async function createRunningTimer(company: Company, jobId: string, elapsedMs = 0) {
+  const start = new Date(Date.now() - elapsedMs).toISOString();
+  const { memberId } = company;
+  await company.saveRecord('timeEntry', { jobId, memberId, date: start.slice(0, 10), start });
+}
+
 /** Gives the owner, through the API, a running timer, an open trip and an assigned job. */
 export async function createOpenWork(company: Company): Promise<void> {
   const { memberId } = company;
-  const start = new Date().toISOString();
-  await company.saveRecord('timeEntry', {
-    jobId: await company.createJob('Alder Street Bakery', { assigneeId: memberId }),
-    memberId,
-    date: start.slice(0, 10),
-    start,
-  });
+  const jobId = await company.createJob('Alder Street Bakery', { assigneeId: memberId });
+  await createRunningTimer(company, jobId);
   await company.saveRecord('trip', {
     jobId: await company.createJob('Harbour Dental'),
     vehicleId: await createVehicle(company),
     memberId,
     unit: 'mi',
     startOdometer: '1200',
-    startAt: start,
+    startAt: new Date().toISOString(),
   });
   await company.createJob('Maple Court Flats', {
     assigneeId: memberId,

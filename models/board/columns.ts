@@ -18,7 +18,7 @@ export function groupJobsByStatus(
 }
 
 /** Newest first. A job that the server has not numbered yet is newer than any that it has. */
-export function compareJobsByRecency(first: Job, second: Job): number {
+function compareJobsByRecency(first: Job, second: Job): number {
   if (first.number === second.number) return first.createdAt < second.createdAt ? 1 : -1;
   return (second.number ?? Infinity) - (first.number ?? Infinity);
 }

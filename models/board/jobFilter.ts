@@ -5,7 +5,7 @@ import type { Job } from '../records';
 export type JobFilter = 'all' | 'mine' | 'overdue' | 'dueThisWeek';
 
 /** `isClosed` is that of the job's column. */
-export type JobPredicate = (job: Job, isClosed: boolean) => boolean;
+type JobPredicate = (job: Job, isClosed: boolean) => boolean;
 
 interface FilterContext {
   memberId: string;

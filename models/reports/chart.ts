@@ -7,7 +7,7 @@ import { calculateMinutes } from '../totals';
 /** More bars than this are too thin to read on a phone. */
 const MAX_BAR_COUNT = 62;
 
-export interface HoursBar extends DateRange {
+interface HoursBar extends DateRange {
   minutes: number;
 }
 

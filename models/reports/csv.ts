@@ -19,7 +19,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse's own pattern misses a formula that has a line break or leading spaces. */
 const FORMULA_START = /^(\s*[=+\-@]|[\t\r])/;
 
-export interface CsvContext {
+interface CsvContext {
   currency: string;
   locale: string;
   labels: Labels;

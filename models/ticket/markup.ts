@@ -5,16 +5,16 @@ export interface Markup {
 
 type Interpolation = Markup | string | number | false | null | undefined | Interpolation[];
 
-function serialize(value: Interpolation): string {
+function serializeValue(value: Interpolation): string {
   if (value === false || value === null || value === undefined) return '';
-  if (Array.isArray(value)) return value.map(serialize).join('');
+  if (Array.isArray(value)) return value.map(serializeValue).join('');
   if (typeof value === 'object') return value.html;
   return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 /** A template tag that escapes every interpolated string, in text and in quoted attributes. */
 export function markup(strings: TemplateStringsArray, ...values: Interpolation[]): Markup {
-  return { html: strings.map((text, index) => text + serialize(values[index])).join('') };
+  return { html: strings.map((text, index) => text + serializeValue(values[index])).join('') };
 }
 
 /** Renders typed text with its line breaks and in its own writing direction; null when empty. */

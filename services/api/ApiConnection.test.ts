@@ -10,7 +10,7 @@ import { getAccount } from './generated/sdk.gen';
 
 const REFRESH = 'POST /auth/refresh';
 
-async function connect(overrides = {}) {
+async function createConnection(overrides = {}) {
   const server = new MemoryServer();
   const ports = { ...createFakePorts(server), ...overrides };
   const onSessionExpired = jest.fn();
@@ -21,7 +21,7 @@ async function connect(overrides = {}) {
 }
 
 test('concurrent requests with an expired token share one refresh', async () => {
-  const { server, ports, api, sendRequest } = await connect();
+  const { server, ports, api, sendRequest } = await createConnection();
   server.expireAccessTokens();
 
   const responses = await Promise.all([sendRequest(), sendRequest(), sendRequest()]);
@@ -32,7 +32,7 @@ test('concurrent requests with an expired token share one refresh', async () => 
 });
 
 test('a refused refresh ends the session', async () => {
-  const { server, ports, onSessionExpired, sendRequest } = await connect();
+  const { server, ports, onSessionExpired, sendRequest } = await createConnection();
   server.switches.isUnauthorized = true;
 
   await expect(sendRequest()).rejects.toMatchObject({ statusCode: 401 });
@@ -42,7 +42,7 @@ test('a refused refresh ends the session', async () => {
 });
 
 test('a 401 after a successful refresh ends the session without a second refresh', async () => {
-  const { server, onSessionExpired, sendRequest } = await connect();
+  const { server, onSessionExpired, sendRequest } = await createConnection();
   server.routes['GET /me'] = () => refuse(401, 'invalid_token');
 
   await expect(sendRequest()).rejects.toMatchObject({ statusCode: 401 });
@@ -55,7 +55,7 @@ test.each([
   ['a network failure', NetworkError, () => Promise.reject(new AxiosError('Network Error'))],
   ['a server error', ApiError, () => refuse(503, 'service_unavailable')],
 ])('%s of the refresh signs nobody out', async (_, errorClass, failRefresh) => {
-  const { server, api, onSessionExpired, sendRequest } = await connect();
+  const { server, api, onSessionExpired, sendRequest } = await createConnection();
   server.expireAccessTokens();
   server.routes[REFRESH] = failRefresh;
 
@@ -66,7 +66,7 @@ test.each([
 });
 
 test('a refresh that completes after a sign-out stores no tokens', async () => {
-  const { server, ports, api, sendRequest } = await connect();
+  const { server, ports, api, sendRequest } = await createConnection();
   server.expireAccessTokens();
   server.routes[REFRESH] = () => api.clearTokens().then(() => server.issueTokens('user-1'));
 
@@ -76,7 +76,7 @@ test('a refresh that completes after a sign-out stores no tokens', async () => {
 });
 
 test('a refusal carries its status, code and field', async () => {
-  const { server, sendRequest } = await connect();
+  const { server, sendRequest } = await createConnection();
   server.routes['GET /me'] = () => refuse(422, 'validation_failed', 'email');
 
   await expect(sendRequest()).rejects.toMatchObject({
@@ -91,7 +91,7 @@ test("a proxy's HTML error page becomes service_unavailable", async () => {
     const response = { status: 502, statusText: '', headers: {}, config, data: '<html>' };
     throw new AxiosError('Bad Gateway', undefined, config, {}, response);
   };
-  const { sendRequest } = await connect({ httpAdapter });
+  const { sendRequest } = await createConnection({ httpAdapter });
 
   await expect(sendRequest()).rejects.toMatchObject({ errorCode: 'service_unavailable' });
 });

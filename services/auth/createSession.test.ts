@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createWorkspace } from '@/services/api/generated/sdk.gen';
 import { createFakePorts } from '@/test/createFakePorts';
 import { PNG_DATA_URI } from '@/test/createMemoryFileStores';
-import { createTestSession } from '@/test/createTestSession';
-import { JOB_ID, MEMBER_ID } from '@/test/factories';
+import { createTestSession, describeDevice } from '@/test/createTestSession';
+import { buildMember, JOB_ID, MEMBER_ID } from '@/test/factories';
 import { MemoryServer } from '@/test/server/MemoryServer';
 import { flushPromises } from '@/test/waitUntil';
 
@@ -140,6 +140,33 @@ test('a removed member keeps unsent changes readable, also after a restart', asy
   expect(restarted.replica.outboxStore.getState().changes).toMatchObject([
     { fields: { issue: 'Leak' } },
   ]);
+});
+
+test('the unsent changes of a removed member are sent after a reactivation', async () => {
+  const device = await startWithUnsentEdit();
+  device.serverWorkspace.saveRecord('member', { id: MEMBER_ID, active: false });
+  device.ports.connectivity.setValue(true);
+  await flushPromises();
+  expect(getStatus(device)).toBe('membershipEnded');
+
+  device.serverWorkspace.saveRecord('member', { id: MEMBER_ID, active: true });
+  await device.session.reloadAccount();
+  await flushPromises();
+
+  expect(device.serverWorkspace.findRecord(JOB_ID).issue).toBe('Leak');
+});
+
+test("a teammate who signs in on the same device does not see the previous user's outbox", async () => {
+  const device = await startWithUnsentEdit();
+  const { session, ports, server, serverWorkspace } = device;
+  const teammate = buildMember({ userId: randomUUID() });
+  serverWorkspace.saveRecord('member', teammate);
+  await expireSession(device);
+
+  await session.startSession(server.issueTokens(teammate.userId));
+  await flushPromises();
+
+  expect(describeDevice(session, ports).getRecord('job', JOB_ID).issue).toBeNull();
 });
 
 test('a member who was removed while signed out is told at the next sign-in', async () => {

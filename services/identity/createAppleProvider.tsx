@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { createAppleNonce, signInWithApple } from '@/services/api/generated';
-import { hasErrorCode } from '@/services/hasErrorCode';
+import { hasNativeErrorCode } from '@/services/hasNativeErrorCode';
 
 import {
   type IdentityProvider,
@@ -37,7 +37,7 @@ async function requestCredential(nonce: string): Promise<AppleAuthenticationCred
   try {
     return await signInAsync({ nonce, requestedScopes });
   } catch (error) {
-    if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
+    if (hasNativeErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
     throw error;
   }
 }

@@ -10,7 +10,7 @@ import {
   type ProviderButtonProps,
 } from './IdentityProviders';
 
-export interface GoogleClientIds {
+interface GoogleClientIds {
   /** The audience of the ID token. Without it, Google returns none. */
   webClientId: string | undefined;
   iosClientId: string | undefined;

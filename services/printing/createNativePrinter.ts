@@ -1,6 +1,6 @@
 import { printAsync, printToFileAsync, type PrintOptions } from 'expo-print';
 
-import { hasErrorCode } from '@/services/hasErrorCode';
+import { hasNativeErrorCode } from '@/services/hasNativeErrorCode';
 
 import type { PrintDocument, Printer } from './Printer';
 import { WebViewPagePreview } from './WebViewPagePreview';
@@ -19,7 +19,7 @@ export function createNativePrinter(): Printer {
         await printAsync(getPrintOptions(document));
       } catch (error) {
         // iOS rejects with this code when the user closes the dialog.
-        if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
+        if (!hasNativeErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
       }
     },
     async createPdfFile(document) {

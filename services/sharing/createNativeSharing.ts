@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { hasErrorCode } from '@/services/hasErrorCode';
+import { hasNativeErrorCode } from '@/services/hasNativeErrorCode';
 import { createUploadPart, downloadToFile } from '@/services/media/fileTransfer';
 
 import { getFileName } from './fileName';
@@ -34,7 +34,8 @@ async function pickDirectory(): Promise<Directory | null> {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
     // The codes of iOS and of Android.
-    if (hasErrorCode(error, 'ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED')) return null;
+    if (hasNativeErrorCode(error, 'ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'))
+      return null;
     throw error;
   }
 }

@@ -3,7 +3,7 @@ import { isObject, type ScopedStorage } from './ScopedStorage';
 export const CHECKPOINT_KEY = 'checkpoint';
 const CLOCK_TOLERANCE_MS = 5_000;
 
-export interface CheckpointValues {
+interface CheckpointValues {
   /** Every row up to this version is in storage. */
   cursor: number;
   /** Null before the first pull. */

@@ -14,7 +14,7 @@ export class StorageError extends Error {
 
 export type StoredEntry = [key: string, value: unknown];
 
-export interface ReadResult<Value> {
+interface ReadResult<Value> {
   values: Map<string, Value>;
   /** Keys whose value is not JSON or failed the check. */
   corruptKeys: string[];

@@ -8,7 +8,7 @@ export interface TableFormat<Item> {
   isItem: (value: unknown) => boolean;
 }
 
-export type WritableTable = Pick<
+type WritableTable = Pick<
   ShardedTable<unknown>,
   'keyPrefix' | 'shardCount' | 'listDirtyEntries' | 'markWritten'
 >;

@@ -7,7 +7,7 @@ import { JOBS_PER_STORAGE_CALL } from '@/services/storage/RecordRepository';
 import type { MediaCache } from './MediaCache';
 import type { Replica } from './Replica';
 
-export type ActivityRecords = Pick<JobRecords, 'timeEntry' | 'trip' | 'materialLine'>;
+type ActivityRecords = Pick<JobRecords, 'timeEntry' | 'trip' | 'materialLine'>;
 
 export interface ActivityScan {
   /** Inclusive, in the phone's time zone. */

@@ -12,7 +12,7 @@ const { values: options } = parseArgs({
 });
 
 /** Runs `--count` seeds from `--first`. Each of the `--workers` has its own server and database. */
-async function simulate() {
+async function runSimulation() {
   const seeds = Array.from({ length: Number(options.count) }, (_, i) => Number(options.first) + i);
   const totals: Record<string, number> = {};
   const failedSeeds: number[] = [];
@@ -44,4 +44,4 @@ async function simulate() {
   process.exitCode = failedSeeds.length > 0 ? 1 : 0;
 }
 
-void simulate();
+void runSimulation();

@@ -35,7 +35,7 @@ interface StepContext {
 }
 
 /** Runs `operation`, and rethrows an error that no injected fault explains. */
-async function attempt(device: SimulatedDevice, operation: () => Promise<unknown>) {
+async function attemptOperation(device: SimulatedDevice, operation: () => Promise<unknown>) {
   try {
     await operation();
     return 'saved' as WriteOutcome;
@@ -52,7 +52,7 @@ async function attempt(device: SimulatedDevice, operation: () => Promise<unknown
 async function saveRecords({ device, random, ledger }: StepContext) {
   const { writer, getRecord, replica } = device.app;
   let entries = [];
-  const outcome = await attempt(device, async () => {
+  const outcome = await attemptOperation(device, async () => {
     const writes = await drawWrites(device, random, ledger);
     const createdIds = writes.filter((write) => write.action === 'create').map(({ id }) => id);
     entries = writes.map(({ action, entity, id, ...write }) => {
@@ -78,12 +78,12 @@ async function resolveRejection({ device, random, ledger }: StepContext) {
   ledger.countEvent(`${choice}Rejection`);
   if (choice === 'discard') {
     ledger.discardedChanges.push(change, ...listDependants([change], changes));
-    await attempt(device, () => actions.discardChange(change.changeId));
+    await attemptOperation(device, () => actions.discardChange(change.changeId));
   } else if (choice === 'edit' && change.rejection.field === 'end') {
     const end = new Date(Date.parse(change.fields.start as string) + 60_000).toISOString();
-    await attempt(device, () => writer.updateRecord('timeEntry', change.id, { end }));
+    await attemptOperation(device, () => writer.updateRecord('timeEntry', change.id, { end }));
   } else {
-    await attempt(device, () => actions.retryChange(change.changeId));
+    await attemptOperation(device, () => actions.retryChange(change.changeId));
   }
 }
 
@@ -128,12 +128,12 @@ export async function reviveDevice(device: SimulatedDevice, ledger: Ledger) {
   if (device.isKilled || device.status === 'loadFailed') {
     await device.launch();
     if (device.status === 'ready') {
-      await attempt(device, () => assertOwnRecordsAreShown(device, ledger));
+      await attemptOperation(device, () => assertOwnRecordsAreShown(device, ledger));
     }
   }
   if (device.status === 'signedOut') {
     ledger.countEvent('signIn');
-    await attempt(device, () => device.signIn());
+    await attemptOperation(device, () => device.signIn());
   }
 }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJob } from '@/test/factories';
+import { pressControl } from '@/test/pressControl';
 import { renderApp } from '@/test/renderApp';
 
 async function fillNewJob(options = {}) {
@@ -11,18 +12,14 @@ async function fillNewJob(options = {}) {
   return app;
 }
 
-function pressSave() {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
-}
-
 test('a failed save keeps the form open, and the next save succeeds', async () => {
   const { services } = await fillNewJob();
   services.storage.isFull = true;
-  await pressSave();
+  await pressControl('button', 'Save');
   expect(await screen.findByText(/Check that the phone has free storage/)).toBeOnTheScreen();
 
   services.storage.isFull = false;
-  await pressSave();
+  await pressControl('button', 'Save');
 
   expect(await screen.findByRole('link', { name: 'Harbour Dental' })).toBeOnTheScreen();
 });
@@ -33,7 +30,7 @@ test('Save opens Subscription when a teammate took the last free slot meanwhile'
   await act(async () => serverWorkspace.saveRecord('job', buildJob({ number: 10 })));
   await screen.findByText('10 of 10 free jobs used', { includeHiddenElements: true });
 
-  await pressSave();
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText('Subscription')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Harbour Dental', { includeHiddenElements: true })).toBeTruthy();

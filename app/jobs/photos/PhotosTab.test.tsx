@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPhoto } from '@/test/factories';
-import { pressControl, renderJobDetail } from '@/test/renderJobDetail';
+import { pressControl } from '@/test/pressControl';
+import { renderJobDetail } from '@/test/renderJobDetail';
 
 test('a grid of 200 photos mounts only the rows near the screen', async () => {
   await renderJobDetail({ records: { photo: Array.from({ length: 200 }, () => buildPhoto()) } });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { PNG_DATA_URI } from '@/test/createMemoryFileStores';
 import { recreateActivity } from '@/test/renderApp';
-import { pressControl, renderJobDetail } from '@/test/renderJobDetail';
+import { pressControl } from '@/test/pressControl';
+import { renderJobDetail } from '@/test/renderJobDetail';
 
 test('a photo taken while Android destroyed the activity is added to its job', async () => {
   const { services } = await renderJobDetail();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderJobDetail } from '@/test/renderJobDetail';
+import { pressControl } from '@/test/pressControl';
+import { renderJobDetail } from '@/test/renderJobDetail';
 
 async function renderPreview(options = {}) {
   const { services } = await renderJobDetail(options);

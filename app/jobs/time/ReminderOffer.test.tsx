@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTimeEntry } from '@/test/factories';
-import { pressControl, renderJobDetail } from '@/test/renderJobDetail';
+import { pressControl } from '@/test/pressControl';
+import { renderJobDetail } from '@/test/renderJobDetail';
 
 async function renderTimeTab() {
   const { services } = await renderJobDetail({ records: { timeEntry: [buildTimeEntry()] } });

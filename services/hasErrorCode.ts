@@ -1,4 +1,0 @@
-/** Tells whether `error` is a native module's rejection with one of `codes`. */
-export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return codes.some((code) => code === (error as { code?: unknown } | null)?.code);
-}
