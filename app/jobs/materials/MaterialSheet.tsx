@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useForm } from '@/hooks/useForm';
-import { useJobRecords } from '@/hooks/useJobRecords';
+import { useJobLoading } from '@/hooks/useJobLoading';
 import { useLabels } from '@/hooks/useLabels';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
@@ -41,7 +41,7 @@ export function MaterialSheet({ jobId, line }: MaterialSheetProps): ReactElement
   const writer = useRecordWriter();
   const closeOverlay = useCloseOverlay();
   // The writer edits only loaded records, and a report opens this sheet without the job.
-  useJobRecords(jobId);
+  useJobLoading(jobId);
   const quantityRef = useRef<TextInputHandle>(null);
   const unitRef = useRef<TextInputHandle>(null);
   const unitPriceRef = useRef<TextInputHandle>(null);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DeleteEntryButton } from '@/app/jobs/DeleteEntryButton';
 import { TextSheet } from '@/app/jobs/TextSheet';
-import { useJobRecords } from '@/hooks/useJobRecords';
+import { useJobLoading } from '@/hooks/useJobLoading';
 import { useLabels } from '@/hooks/useLabels';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { getFieldErrors } from '@/models/formErrors';
@@ -18,7 +18,7 @@ interface NoteSheetProps {
 export function NoteSheet({ jobId, note }: NoteSheetProps): ReactElement {
   const labels = useLabels();
   const writer = useRecordWriter();
-  useJobRecords(jobId);
+  useJobLoading(jobId);
   return (
     <TextSheet
       title={`${note ? 'Edit' : 'Add'} ${labels.note.lower}`}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DeleteEntryButton } from '@/app/jobs/DeleteEntryButton';
 import { TextSheet } from '@/app/jobs/TextSheet';
-import { useJobRecords } from '@/hooks/useJobRecords';
+import { useJobLoading } from '@/hooks/useJobLoading';
 import { useLabels } from '@/hooks/useLabels';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { getFieldErrors } from '@/models/formErrors';
@@ -12,7 +12,7 @@ import { TaskFieldsSchema } from '@/services/api/generated/schemas.gen';
 export function TaskSheet({ task }: { task: Task }): ReactElement {
   const labels = useLabels();
   const writer = useRecordWriter();
-  useJobRecords(task.jobId);
+  useJobLoading(task.jobId);
   return (
     <TextSheet
       title={`Edit ${labels.task.lower}`}

@@ -2,7 +2,7 @@ import { useCloseOverlay } from '@/components/ui/overlays';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useCurrentMember } from '@/hooks/useCurrentMember';
 import { type Form, useForm } from '@/hooks/useForm';
-import { useJobRecords } from '@/hooks/useJobRecords';
+import { useJobLoading } from '@/hooks/useJobLoading';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { pickEditedFields } from '@/models/formErrors';
@@ -26,7 +26,7 @@ export function useTimeEntryForm(jobId: string, entry?: TimeEntry): Form<TimeEnt
   const confirm = useConfirm();
   const closeOverlay = useCloseOverlay();
   // The writer edits only loaded records, and a report opens this sheet without the job.
-  useJobRecords(jobId);
+  useJobLoading(jobId);
 
   async function confirmDuration(span: TimeSpan): Promise<boolean> {
     if (span.end === null) return true;
