@@ -5,6 +5,7 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import pytest
+import structlog
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
@@ -16,6 +17,11 @@ from jobslip.migrations import migrate_database
 from jobslip.models import Base
 from jobslip.settings import Settings
 from tests.factories import Factory
+
+# The default renderer takes seconds to format each logged exception.
+structlog.configure(
+    processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)]
+)
 
 
 @contextmanager
