@@ -23,6 +23,7 @@ const RECORD_FORMAT: TableFormat<AnyRecord> = {
   getId: (record) => record.id,
   isItem: (value) =>
     isObject(value) && typeof value.id === 'string' && typeof value.version === 'number',
+  fillLength: 48_000,
 };
 const CHILD_FORMAT: TableFormat<JobChild> = {
   getId: ([, record]) => record.id,

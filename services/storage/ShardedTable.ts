@@ -1,7 +1,6 @@
 import type { StoredEntry } from './ScopedStorage';
 
-/** A new item goes to the last shard while that stays under this many characters. */
-const FILL_LENGTH = 16_000;
+const DEFAULT_FILL_LENGTH = 16_000;
 /** An item moves when its growth would take its shard over this many characters. */
 const MAX_LENGTH = 64_000;
 
@@ -34,6 +33,8 @@ export class ShardedTable<Item> {
     readonly keyPrefix: string,
     private readonly getId: (item: Item) => string,
     storedShards: Item[][] = [],
+    /** A new item goes to the last shard while that stays under this many characters. */
+    private readonly fillLength = DEFAULT_FILL_LENGTH,
   ) {
     for (const items of storedShards) {
       const shard = this.addShard(items);
@@ -103,7 +104,7 @@ export class ShardedTable<Item> {
 
   private findShardWithSpace(length: number): Shard<Item> {
     const lastShard = this.shards[this.shards.length - 1];
-    const hasSpace = lastShard && getShardLength(lastShard) + length <= FILL_LENGTH;
+    const hasSpace = lastShard && getShardLength(lastShard) + length <= this.fillLength;
     return hasSpace ? lastShard : this.addShard([]);
   }
 

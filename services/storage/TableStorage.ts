@@ -6,6 +6,8 @@ const KEY_PREFIX = 'tables/';
 export interface TableFormat<Item> {
   getId: (item: Item) => string;
   isItem: (value: unknown) => boolean;
+  /** Larger shards mean fewer reads for the whole table, and a larger write for one item. */
+  fillLength?: number;
 }
 
 type WritableTable = Pick<
@@ -50,7 +52,7 @@ export class TableStorage {
     }
     return keyPrefixes.map((keyPrefix) => {
       const shards = this.listShardKeys(keyPrefix).map((key) => values.get(key) ?? []);
-      return new ShardedTable(keyPrefix, format.getId, shards);
+      return new ShardedTable(keyPrefix, format.getId, shards, format.fillLength);
     });
   }
 
