@@ -28,8 +28,9 @@ export function MediaImage({
 }: MediaImageProps): ReactElement {
   const { uri, hasFailed } = useMediaUri(address, variant);
   const defaultFallback = hasFailed ? <Icon name="cloud-offline-outline" size={24} /> : <Spinner />;
+  // A touch belongs to the surrounding control, and would be lost when its target is replaced.
   return (
-    <View style={[styles.frame, style]}>
+    <View pointerEvents="none" style={[styles.frame, style]}>
       {uri ? (
         <FileImage uri={uri} recyclingKey={address} {...imageProps} />
       ) : (
