@@ -4,6 +4,7 @@ import hashlib
 import secrets
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -29,10 +30,19 @@ def create_access_token(
 
 
 def decode_access_token(token: str, settings: AuthSettings) -> AccessToken:
+    access_token = _verify_signature(token, settings.token_secret.get_secret_value())
+    if access_token.expires_at <= datetime.now(UTC):
+        raise ApiError(ErrorCode.INVALID_TOKEN, "access token is expired")
+    return access_token
+
+
+# A device sends one token with many requests. A failure raises, so it is never cached.
+@lru_cache(maxsize=4096)
+def _verify_signature(token: str, secret: str) -> AccessToken:
     try:
         claims = jwt.decode(
             token,
-            settings.token_secret.get_secret_value(),
+            secret,
             algorithms=[ACCESS_TOKEN_ALGORITHM],
             options={"require": ["exp", "sub"]},
         )

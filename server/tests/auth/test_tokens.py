@@ -1,10 +1,13 @@
+import time
 from datetime import timedelta
+from uuid import uuid4
 
 import jwt
 import pytest
 from sqlalchemy import func, select, update
 
-from jobslip.auth.tokens import create_access_token, hash_secret
+from jobslip.auth.tokens import create_access_token, decode_access_token, hash_secret
+from jobslip.errors import ApiError
 from jobslip.models import RefreshToken
 
 
@@ -103,3 +106,14 @@ def test_account_names_the_membership(client, member):
         "memberId": str(member.member_id),
         "role": "member",
     }
+
+
+def test_access_token_that_was_accepted_is_refused_once_it_expires(app):
+    settings = app.state.auth.settings
+    token = create_access_token(uuid4(), settings, lifetime=timedelta(seconds=2))
+    expires_at = decode_access_token(token, settings).expires_at
+
+    time.sleep(expires_at.timestamp() - time.time() + 0.01)
+
+    with pytest.raises(ApiError, match="expired"):
+        decode_access_token(token, settings)
