@@ -16,7 +16,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '75%',
   reporter: 'list',
   use: {
     actionTimeout: 20_000,

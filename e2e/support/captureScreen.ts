@@ -5,16 +5,25 @@ import { expect, type Page } from '@playwright/test';
 
 export const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-const ANIMATION_MS = 450;
+const ANIMATION_MS = 250;
+const MAX_CAPTURE_COUNT = 8;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const OTHER_VIEWPORTS = {
   narrow: { width: 320, height: 568 },
   tablet: { width: 1024, height: 768 },
 };
 
+/** Captures until two pictures in a row are equal, which means that the animations have ended. */
 export async function saveScreenshot(page: Page, fileName: string): Promise<void> {
-  await page.waitForTimeout(ANIMATION_MS);
-  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${fileName}.png`) });
+  let previousImage: Buffer | undefined;
+  for (let count = 0; count < MAX_CAPTURE_COUNT; count++) {
+    await page.waitForTimeout(ANIMATION_MS);
+    const image = await page.screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, `${fileName}.png`),
+    });
+    if (previousImage?.equals(image)) return;
+    previousImage = image;
+  }
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
