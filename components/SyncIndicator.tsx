@@ -6,24 +6,28 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useHasFailedUpload } from '@/hooks/useUploadState';
 
 const APPEARANCES = {
   offline: { text: 'Offline', icon: 'cloud-offline-outline', color: 'warning' },
-  rejected: { text: 'Not sent', icon: 'alert-circle-outline', color: 'danger' },
+  notSent: { text: 'Not sent', icon: 'alert-circle-outline', color: 'danger' },
   syncing: { text: 'Syncing', icon: 'cloud-upload-outline', color: 'primary' },
   synced: { text: 'Synced', icon: 'cloud-done-outline', color: 'success' },
 } as const;
 
-function getSyncState(status: ReturnType<typeof useSyncStatus>): keyof typeof APPEARANCES {
+function getSyncState(
+  status: ReturnType<typeof useSyncStatus>,
+  hasFailedUpload: boolean,
+): keyof typeof APPEARANCES {
   if (!status.isOnline) return 'offline';
-  if (status.rejectedChangeCount > 0) return 'rejected';
+  if (status.rejectedChangeCount > 0 || hasFailedUpload) return 'notSent';
   return status.pendingChangeCount > 0 || status.isSyncing ? 'syncing' : 'synced';
 }
 
 /** The connection state at the right of the header. */
 export function SyncIndicator(): ReactElement {
   const navigation = useNavigation();
-  const { text, icon, color } = APPEARANCES[getSyncState(useSyncStatus())];
+  const { text, icon, color } = APPEARANCES[getSyncState(useSyncStatus(), useHasFailedUpload())];
   return (
     <Touchable
       aria-label={text}
