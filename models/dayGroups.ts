@@ -1,3 +1,4 @@
+import { groupItems } from './collections';
 import type { CalendarDate } from './dates';
 
 export interface DayGroup<Entry> {
@@ -10,12 +11,8 @@ export function groupByDay<Entry>(
   entries: readonly Entry[],
   getDate: (entry: Entry) => CalendarDate,
 ): DayGroup<Entry>[] {
-  const groups = new Map<CalendarDate, DayGroup<Entry>>();
-  for (const entry of entries) {
-    const date = getDate(entry);
-    const group = groups.get(date) ?? { date, entries: [] };
-    group.entries.push(entry);
-    groups.set(date, group);
-  }
-  return Array.from(groups.values()).sort((first, second) => (first.date < second.date ? 1 : -1));
+  return Array.from(groupItems(entries, getDate), ([date, group]) => ({
+    date,
+    entries: group,
+  })).sort((first, second) => (first.date < second.date ? 1 : -1));
 }

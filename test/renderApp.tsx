@@ -33,6 +33,8 @@ timeoutManager.setTimeoutProvider({
 export async function renderApp(options?: TestSessionOptions) {
   const { session, ports, server, serverWorkspace } = await createTestSession(options);
   await session.stop();
+  // The sync engine updates the screen by itself, as on a phone, so React must not expect `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const services = {
     ...createFakeDeviceServices(),
     ...ports,

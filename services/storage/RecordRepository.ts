@@ -1,3 +1,4 @@
+import { groupItems, splitIntoChunks } from '@/models/collections';
 import { isSameSummary, type JobSummary, summarizeJob } from '@/models/jobSummary';
 import { mergeRecentMaterials, type RecentMaterial } from '@/models/recentMaterials';
 import {
@@ -10,7 +11,6 @@ import {
 } from '@/models/records';
 import type { PulledChanges } from '@/services/api/generated/types.gen';
 
-import { groupItems, splitIntoChunks } from './collections';
 import { isObject, type ScopedStorage } from './ScopedStorage';
 import type { ShardedTable } from './ShardedTable';
 import type { TableFormat, TableStorage } from './TableStorage';

@@ -1,7 +1,7 @@
+import { splitIntoChunks } from '@/models/collections';
 import { addCalendarDays, type CalendarDate, toInstant } from '@/models/dates';
 import { findActiveJobIds } from '@/models/jobSummary';
 import { groupJobRecords, type JobRecords } from '@/models/records';
-import { splitIntoChunks } from '@/services/storage/collections';
 import { JOBS_PER_STORAGE_CALL } from '@/services/storage/RecordRepository';
 
 import type { MediaCache } from './MediaCache';

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { groupItems, updateMap } from '@/models/collections';
 import { isSameSummary, type JobSummary, summarizeJob } from '@/models/jobSummary';
 import { mergeRecentMaterials } from '@/models/recentMaterials';
 import {
@@ -12,7 +13,6 @@ import {
   type MaterialLine,
   ROOT_ENTITIES,
 } from '@/models/records';
-import { groupItems, updateMap } from '@/services/storage/collections';
 import type { RecordRepository } from '@/services/storage/RecordRepository';
 import {
   createRecordStore,

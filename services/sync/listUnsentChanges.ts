@@ -1,5 +1,5 @@
+import { groupItems } from '@/models/collections';
 import type { AnyRecord, Entity, Fields } from '@/models/records';
-import { groupItems } from '@/services/storage/collections';
 import { type RecordState, selectRecord } from '@/stores/recordStore';
 
 import {

@@ -1,6 +1,6 @@
+import { groupItems } from '@/models/collections';
 import { getDefaultFields } from '@/models/fieldSchemas';
 import type { AnyRecord, ChildEntity, Entity, Fields, JobChild } from '@/models/records';
-import { groupItems } from '@/services/storage/collections';
 
 import { isDeletion, type OutboxChange } from './OutboxChange';
 

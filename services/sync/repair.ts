@@ -1,6 +1,6 @@
-import { shallow } from 'zustand/vanilla/shallow';
+import { groupItems } from '@/models/collections';
 
-import { groupItems } from '@/services/storage/collections';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { isLimitErrorCode, listDependants, type OutboxChange } from './OutboxChange';
 import type { CreateId } from './ports';
