@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 
@@ -39,5 +40,9 @@ concurrently(
       env: { EXPO_NO_METRO_LAZY: '1', EXPO_PUBLIC_API_PORT: apiPort },
     },
   ],
-  { killOthersOn: ['failure', 'success'] },
+  {
+    killOthersOn: ['failure', 'success'],
+    // Detached, each process gets Ctrl-C once. A second SIGINT would abort the API's shutdown.
+    spawn: (command, options) => spawn(command, { ...options, shell: true, detached: true }),
+  },
 ).result.catch(() => process.exit(1));

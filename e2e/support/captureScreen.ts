@@ -41,10 +41,12 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 /** Saves the screen in light and dark, and audits the accessibility of both. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+  for (const colorScheme of ['light', 'dark'] as const) {
     await saveScreenshot(page, `${name}.${colorScheme}`);
     expect.soft(await findSeriousViolations(page), `${name}.${colorScheme}`).toEqual([]);
+    // The scheme changes on an idle screen: a render in the same frame would miss the change.
+    await page.emulateMedia({ colorScheme: colorScheme === 'light' ? 'dark' : 'light' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
   }
 }
 
