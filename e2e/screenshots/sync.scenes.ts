@@ -39,7 +39,7 @@ test('failed upload', async ({ browser, company, openDevice }) => {
   await openTab(page, 'Photos');
   await failUpload(page, await renderPhoto(browser));
   await pressButton(page, 'Back');
-  await pressButton(page, 'Syncing');
+  await pressButton(page, 'Not sent');
   await expect(getButton(page, 'Retry upload')).toBeVisible();
   await captureScreen(page, 'sync/upload-failed');
 });
