@@ -1,4 +1,5 @@
 import {
+  clickWhenSettled,
   getButton,
   getText,
   getTextField,
@@ -30,7 +31,7 @@ test('an added status becomes the last column of the board', async ({ company, o
 
   await pressButton(page, 'Add status');
   await getTextField(page, 'Name').fill('Paid');
-  await getSwitch(page, 'Counts as closed').click();
+  await clickWhenSettled(getSwitch(page, 'Counts as closed'));
   await pressButton(page, 'Save');
 
   await expect

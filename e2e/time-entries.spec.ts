@@ -1,4 +1,5 @@
 import {
+  clickWhenSettled,
   getButton,
   getText,
   getTextField,
@@ -149,7 +150,7 @@ test('a member cannot open the entry of a teammate', async ({ openDevice }) => {
   await openJob(page, 'Helen Brooks');
   await openTab(page, 'Time');
 
-  await getButton(page, /^Jon /).first().click();
+  await clickWhenSettled(getButton(page, /^Jon /).first());
 
   await expect(
     getText(page, 'Only the owner or the person it belongs to can change this.'),

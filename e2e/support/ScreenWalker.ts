@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { openTab, pressButton } from './actions';
+import { clickWhenSettled, openTab, pressButton } from './actions';
 
 type InspectScreen = (name: string) => Promise<void>;
 
@@ -32,7 +32,7 @@ export class ScreenWalker {
   ): Promise<void> {
     const headers = this.page.getByTestId('header');
     const headerCount = await headers.count();
-    await this.findButton(buttonName).click();
+    await clickWhenSettled(this.findButton(buttonName));
     await expect.poll(() => headers.count()).toBeGreaterThan(headerCount);
     await walkChildren?.();
     await this.inspectScreen(name);
@@ -41,7 +41,7 @@ export class ScreenWalker {
   }
 
   async visitSheet(name: string, buttonName: string | RegExp): Promise<void> {
-    await this.findButton(buttonName).click();
+    await clickWhenSettled(this.findButton(buttonName));
     const sheet = this.page.getByRole('dialog', { includeHidden: true });
     await expect(sheet).toBeVisible();
     await this.inspectScreen(name);
@@ -51,11 +51,11 @@ export class ScreenWalker {
 
   /** Opens a dialog and dismisses it with its last button. */
   async visitDialog(name: string, buttonName: string | RegExp): Promise<void> {
-    await this.findButton(buttonName).click();
+    await clickWhenSettled(this.findButton(buttonName));
     const dialog = this.page.getByRole('alertdialog');
     await expect(dialog).toBeVisible();
     await this.inspectScreen(name);
-    await dialog.getByRole('button').last().click();
+    await clickWhenSettled(dialog.getByRole('button').last());
     await expect(dialog).toHaveCount(0);
   }
 }

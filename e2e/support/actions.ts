@@ -18,8 +18,28 @@ export function getText(page: Page, text: Name): Locator {
   return page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden=true] *)'));
 }
 
+/**
+ * A sheet rests below the screen until it is measured. Playwright takes that for a stable position,
+ * and its click is lost when the sheet moves between the press and the release.
+ */
+export async function clickWhenSettled(control: Locator): Promise<void> {
+  await expect
+    .poll(
+      () =>
+        control.evaluate((element) => {
+          const scrollView = element.closest('[role=dialog]')?.parentElement?.parentElement;
+          if (!scrollView) return true;
+          const { top, bottom } = scrollView.getBoundingClientRect();
+          return top < bottom && Math.abs(bottom - window.innerHeight) <= 2;
+        }),
+      { intervals: [50] },
+    )
+    .toBe(true);
+  await control.click();
+}
+
 export async function pressButton(page: Page, name: Name): Promise<void> {
-  await getButton(page, name).click();
+  await clickWhenSettled(getButton(page, name));
 }
 
 /** Signs in through the fake Google account chooser. */
@@ -48,7 +68,7 @@ export async function selectOption(page: Page, label: string, option: string): P
 
 /** Sets a date field to `YYYY-MM-DD`, or a time field to `HH:mm`. */
 export async function pickValue(page: Page, label: string, value: string): Promise<void> {
-  await page.getByRole('button', { name: `${label}, ` }).click();
+  await clickWhenSettled(page.getByRole('button', { name: `${label}, ` }));
   const input = page.getByLabel(/^Picked (date|time)$/);
   await input.fill(value);
   await pressButton(page, 'Done');

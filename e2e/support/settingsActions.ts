@@ -1,12 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { addMember } from './accountActions';
-import { getText, openTab, pressButton } from './actions';
+import { clickWhenSettled, getText, openTab, pressButton } from './actions';
 import type { Company, User } from './api';
 
 /** Presses a row by its title. The row's accessible name continues with its description. */
 export async function pressRow(page: Page, title: string): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+  await clickWhenSettled(page.getByRole('button', { name: new RegExp(`^${title}`) }));
 }
 
 /** Opens a row of the Settings tab from any main tab. */
