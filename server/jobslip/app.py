@@ -5,7 +5,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from jobslip import health
@@ -13,6 +12,7 @@ from jobslip.auth import router as auth_routes
 from jobslip.auth.context import AuthServices
 from jobslip.billing import router as billing_routes
 from jobslip.billing.context import BillingServices
+from jobslip.compression import CompressionMiddleware
 from jobslip.customers import router as customers
 from jobslip.customers.schemas import MAX_IMPORT_REQUEST_BYTES
 from jobslip.database import close_connections, create_session_factory
@@ -84,8 +84,7 @@ def create_app(
     )
 
     add_error_handlers(app)
-    # Uncompressed, a full pull page would not reach a phone on a slow link within its timeout.
-    app.add_middleware(GZipMiddleware, minimum_size=16 * 1024, compresslevel=1)
+    app.add_middleware(CompressionMiddleware)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:

@@ -2,26 +2,44 @@
 
 from typing import Any
 
-from sqlalchemy import Boolean, Column, Date, DateTime, Integer, String, text
+from sqlalchemy import Boolean, Column, Date, DateTime, Integer, String, literal_column, text
 
 from jobslip.models import Workspace
 from jobslip.models.base import VERSION_INDEX_PREDICATE
 from jobslip.sync.entities import ENTITIES, Entity
 from jobslip.sync.row_store import get_table, get_workspace_column
 
+_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
-def _build_value_sql(column: Column[Any]) -> str:
-    """Build the JSON text of the column's value."""
+
+def _build_value_sql(column: Column[Any]) -> tuple[str, str]:
+    """Return the SQL of the column's JSON value, and the quote that must still surround it."""
     name = f'"{column.name}"'
     if isinstance(column.type, String | Date):
-        value = f"to_json({name})::text"
+        value, quote = f"to_json({name})", ""
     elif isinstance(column.type, Boolean | Integer):
-        value = f"{name}::text"
+        value, quote = f"{name}::text", ""
     elif isinstance(column.type, DateTime):
-        value = f"""to_char({name} AT TIME ZONE 'UTC', '\\"YYYY-MM-DD"T"HH24:MI:SS.MS"Z"\\"')"""
+        value, quote = f"to_char({name} AT TIME ZONE INTERVAL '0', '{_INSTANT_FORMAT}')", '"'
     else:  # A UUID or a decimal, neither of which needs escaping.
-        value = f"""'"' || {name}::text || '"'"""
-    return f"coalesce({value}, 'null')"
+        value, quote = name, '"'
+    if column.nullable:
+        quoted_value = f"'{quote}' || {value}::text || '{quote}'" if quote else f"{value}::text"
+        return f"coalesce({quoted_value}, 'null')", ""
+    return value, quote
+
+
+def _build_row_sql(entity: Entity) -> str:
+    """Build a row's JSON text: one `concat` of values, with a single literal between each two.
+
+    `json_agg` and `format` are slower, because they look up each value's type for every row.
+    """
+    columns = get_table(entity.model).columns
+    members = []
+    for column, field in entity.record_schema.model_fields.items():
+        value, quote = _build_value_sql(columns[column])
+        members.append(f""""{field.alias}":{quote}', {value}, '{quote}""")
+    return f"concat('{{{','.join(members)}}}')"
 
 
 def _build_source_sql(entity: Entity) -> str:
@@ -33,23 +51,19 @@ def _build_source_sql(entity: Entity) -> str:
     """
 
 
-def _build_changes_sql(name: str, entity: Entity) -> str:
-    """Build the subquery that gives `"name":[rows]`, or NULL without changed rows.
-
-    `json_agg` is slower, because it looks up each column's type again for every row.
-    """
-    columns = get_table(entity.model).columns
-    members = ", ',', ".join(
-        f"""'"{field.alias}":', {_build_value_sql(columns[column])}"""
-        for column, field in entity.record_schema.model_fields.items()
-    )
+def _build_changes_sql(entity: Entity) -> str:
+    """Build the subquery that gives the changed rows with commas between them, or NULL."""
     return f"""(
-        SELECT '"{name}":[' || string_agg(concat('{{', {members}, '}}'), ',') || ']'
+        SELECT string_agg({_build_row_sql(entity)}, ',')
         {_build_source_sql(entity)} AND version <= :last_version
     )"""
 
 
-_CHANGES_SQL = ", ".join(_build_changes_sql(name, entity) for name, entity in ENTITIES.items())
+_CHANGES_SQL = ", ".join(
+    f'{_build_changes_sql(entity)} AS "{name}"' for name, entity in ENTITIES.items()
+)
+_BYTE_COUNT_SQL = " + ".join(f'coalesce(octet_length("{name}"), 0)' for name in ENTITIES)
+_PAGE_COLUMN_NAMES = ("latest_version", "restore_generation", "user_ids", "byte_count", *ENTITIES)
 _VERSIONS_SQL = " UNION ALL ".join(
     f"(SELECT version {_build_source_sql(entity)} ORDER BY version LIMIT :row_count)"
     for entity in ENTITIES.values()
@@ -63,13 +77,17 @@ SELECT_STATE = text("""
 """).columns(Workspace.latest_version, Workspace.restore_generation)
 SELECT_PAGE_END = text(f"{_VERSIONS_SQL} ORDER BY version OFFSET :row_count - 1 LIMIT 1")
 # One statement, so that the rows, `latest_version` and the members come from one snapshot.
-# `OFFSET 0` keeps the planner from building `changes_json` once for each reference to it.
+# After `user_ids` come `byte_count` and one column per entity, all NULL above `max_bytes`.
+# Declaring the columns lets SQLAlchemy cache their description.
+# `OFFSET 0` keeps the planner from building an entity's column once for each reference to it.
 SELECT_PAGE = text(f"""
     SELECT latest_version, restore_generation,
         ARRAY(
             SELECT user_id FROM members WHERE workspace_id = :workspace_id AND active
         ) AS user_ids,
-        CASE WHEN octet_length(changes_json) <= :max_bytes THEN changes_json END AS changes_json
-    FROM workspaces, (SELECT concat_ws(',', {_CHANGES_SQL}) AS changes_json OFFSET 0) AS page
+        page.*
+    FROM workspaces LEFT JOIN (
+        SELECT {_BYTE_COUNT_SQL} AS byte_count, * FROM (SELECT {_CHANGES_SQL} OFFSET 0) AS changes
+    ) AS page ON byte_count <= :max_bytes
     WHERE id = :workspace_id
-""")
+""").columns(*map(literal_column, _PAGE_COLUMN_NAMES))

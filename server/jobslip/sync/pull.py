@@ -1,73 +1,44 @@
 """Reads a page of changed rows, for a pull or for a frame."""
 
-from collections.abc import Collection
-from dataclasses import dataclass
+import asyncio
+from functools import partial
+from itertools import pairwise
+from math import ceil
 from uuid import UUID
 
 from sqlalchemy import Connection
 
-from jobslip.clock import get_unix_ms
+from jobslip.sync.entities import ENTITIES
+from jobslip.sync.page import MAX_PAGE_BYTES, Page, join_pages
 from jobslip.sync.page_queries import SELECT_PAGE, SELECT_PAGE_END, SELECT_STATE
+from jobslip.sync.read_pool import READ_POOL_SIZE, ReadPool
 
 PAGE_ROW_COUNT = 5000
-MAX_PAGE_BYTES = 4 * 1024 * 1024
+# PostgreSQL builds the JSON of a statement on one core, so a large page is read as concurrent
+# ranges of versions. One connection stays free for frames.
+MAX_RANGE_COUNT = READ_POOL_SIZE - 1
+MIN_RANGE_LENGTH = 500
 
 
-@dataclass(frozen=True)
-class Page:
-    """The rows with `since < version <= cursor`."""
-
-    since: int
-    cursor: int
-    latest_version: int
-    restore_generation: int
-    # The members of the `changes` object, without its braces.
-    changes_json: str = ""
-    # The users who may receive the rows: the active members in the same snapshot.
-    user_ids: Collection[UUID | None] = ()
-
-    @property
-    def has_more(self) -> bool:
-        return self.cursor < self.latest_version
-
-    def serialize_response(self) -> str:
-        """Serialize as a `PullResponse`."""
-        return f"{{{self._serialize_members()}}}"
-
-    def serialize_frame(self) -> str:
-        """Serialize as a `StreamFrame`."""
-        return f'{{"since":{self.since},{self._serialize_members()}}}'
-
-    def _serialize_members(self) -> str:
-        return (
-            f'"cursor":{self.cursor},"latestVersion":{self.latest_version},'
-            f'"hasMore":{"true" if self.has_more else "false"},'
-            f'"restoreGeneration":{self.restore_generation},"serverTime":{get_unix_ms()},'
-            f'"changes":{{{self.changes_json}}}'
-        )
-
-
-def read_member_page(
-    connection: Connection, *, workspace_id: UUID, user_id: UUID, since: int
+async def read_member_page(
+    read_pool: ReadPool, *, workspace_id: UUID, user_id: UUID, since: int
 ) -> Page | None:
     """Read a full page, or return None unless the user is an active member."""
-    parameters = {"workspace_id": workspace_id, "user_id": user_id, "since": since}
-    state = connection.execute(SELECT_STATE, parameters).one_or_none()
-    if state is None:
-        return None
-    latest_version, restore_generation = state
-    if since >= latest_version:
-        return Page(latest_version, latest_version, latest_version, restore_generation)
-
-    version_count = PAGE_ROW_COUNT
-    if since + version_count < latest_version:
-        # Edits leave gaps between versions, so a full page can end much later.
-        page_end = connection.scalar(SELECT_PAGE_END, parameters | {"row_count": PAGE_ROW_COUNT})
-        version_count = (page_end or latest_version) - since
-    page = read_page(
-        connection, workspace_id=workspace_id, since=since, version_count=version_count
+    bounds = await read_pool.run_read(
+        partial(_read_page_bounds, workspace_id=workspace_id, user_id=user_id, since=since)
     )
-    return page if page and user_id in page.user_ids else None
+    if bounds is None or bounds.since == bounds.cursor:
+        return bounds
+
+    range_length = max(ceil((bounds.cursor - since) / MAX_RANGE_COUNT), MIN_RANGE_LENGTH)
+    reads = [
+        partial(read_page, workspace_id=workspace_id, since=start, version_count=end - start)
+        for start, end in pairwise([*range(since, bounds.cursor, range_length), bounds.cursor])
+    ]
+    first_page, *later_pages = await asyncio.gather(*map(read_pool.run_read, reads))
+    if first_page is None or user_id not in first_page.user_ids:
+        return None
+    return join_pages(first_page, later_pages)
 
 
 def read_page(
@@ -84,8 +55,38 @@ def read_page(
         row = result.one_or_none()
         if row is None:
             return None
-        cursor = min(last_version, row.latest_version)
-        if row.changes_json is not None:
-            return Page(since=min(since, cursor), cursor=cursor, **row._asdict())
+        latest_version, restore_generation, user_ids, byte_count, *fragments = row
+        cursor = min(last_version, latest_version)
+        if byte_count is not None:
+            return Page(
+                since=min(since, cursor),
+                cursor=cursor,
+                latest_version=latest_version,
+                restore_generation=restore_generation,
+                user_ids=user_ids,
+                fragments_by_entity={
+                    entity: [fragment.encode()]
+                    for entity, fragment in zip(ENTITIES, fragments, strict=True)
+                    if fragment
+                },
+                byte_count=byte_count,
+            )
         # The text limits keep a single row far below `MAX_PAGE_BYTES`, so halving ends.
         last_version = (since + cursor + 1) // 2
+
+
+def _read_page_bounds(
+    connection: Connection, *, workspace_id: UUID, user_id: UUID, since: int
+) -> Page | None:
+    """Return the next page without its rows, or None unless the user is an active member."""
+    parameters = {"workspace_id": workspace_id, "user_id": user_id, "since": since}
+    state = connection.execute(SELECT_STATE, parameters).one_or_none()
+    if state is None:
+        return None
+    latest_version, restore_generation = state
+    cursor = latest_version
+    if since + PAGE_ROW_COUNT < latest_version:
+        # Edits leave gaps between versions, so a full page can end much later.
+        page_end = connection.scalar(SELECT_PAGE_END, parameters | {"row_count": PAGE_ROW_COUNT})
+        cursor = page_end or latest_version
+    return Page(min(since, cursor), cursor, latest_version, restore_generation)

@@ -1,5 +1,4 @@
 from contextlib import suppress
-from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -41,8 +40,8 @@ async def pull_changes(
 ) -> Response:
     """Return the rows with `since < version <= cursor`, deleted ones included."""
     read_pool: ReadPool = request.app.state.read_pool
-    page = await read_pool.run_read(
-        partial(read_member_page, workspace_id=workspace_id, user_id=user_id, since=since)
+    page = await read_member_page(
+        read_pool, workspace_id=workspace_id, user_id=user_id, since=since
     )
     if page is None:
         raise _build_membership_error(workspace_id)

@@ -1,6 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from jobslip.sync import pull
+from jobslip.sync.page import MAX_PAGE_BYTES
 from jobslip.sync.schemas import PullResponse
 from tests.factories import build_change
 from tests.support.records import DELETE, create_all_records
@@ -82,8 +85,27 @@ def test_long_rows_are_split_into_pages_below_the_byte_limit(owner):
 
     pages = pull_pages(owner, since)
 
-    assert len(owner.send_pull(since).content) < pull.MAX_PAGE_BYTES
+    assert len(owner.send_pull(since).content) < MAX_PAGE_BYTES
     assert len({row["id"] for row in list_rows(*pages)}) == 240
+
+
+def test_page_of_several_ranges_has_the_rows_of_a_single_read(owner, monkeypatch):
+    create_all_records(owner)
+    expected_page = owner.send_pull().json()
+    monkeypatch.setattr(pull, "MIN_RANGE_LENGTH", 1)
+
+    page = owner.send_pull().json()
+
+    assert page | {"serverTime": 0} == expected_page | {"serverTime": 0}
+
+
+def test_large_page_is_not_compressed_for_a_client_without_gzip(owner):
+    owner.push_changes(*(build_change("customer", {"name": "Ada"}) for _ in range(200)))
+    owner.client.headers["Accept-Encoding"] = "identity"
+
+    response = owner.send_pull()
+
+    assert response.num_bytes_downloaded == len(response.content)
 
 
 def test_large_page_is_compressed(owner):
@@ -94,7 +116,9 @@ def test_large_page_is_compressed(owner):
     assert response.num_bytes_downloaded < len(response.content) / 3
 
 
-def test_cursor_skips_no_row_of_concurrent_writers(owner):
+@pytest.mark.parametrize("min_range_length", [1, pull.MIN_RANGE_LENGTH])
+def test_cursor_skips_no_row_of_concurrent_writers(owner, monkeypatch, min_range_length):
+    monkeypatch.setattr(pull, "MIN_RANGE_LENGTH", min_range_length)
     cursor = get_latest_version(owner)
     pulled_ids = []
     with ThreadPoolExecutor(8) as executor:
