@@ -27,7 +27,7 @@ from jobslip.middleware import AccessLogMiddleware, BodyLimitMiddleware
 from jobslip.settings import Settings
 from jobslip.sync import router as sync
 from jobslip.sync.hub import StreamHub
-from jobslip.sync.read_pool import ReadPool
+from jobslip.sync.pools import create_push_pool, create_read_pool
 from jobslip.sync.schemas import MAX_PUSH_BYTES
 from jobslip.workspaces import router as workspaces
 
@@ -55,10 +55,12 @@ MAX_BODY_BYTES_BY_PATH = {
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     app.state.session_semaphore = Semaphore(settings.database_pool_size)
-    app.state.read_pool = ReadPool(settings.database_url)
+    app.state.push_pool = create_push_pool(settings.database_url)
+    app.state.read_pool = create_read_pool(settings.database_url)
     app.state.stream_hub = StreamHub(settings.database_url, app.state.read_pool)
     async with app.state.stream_hub.run():
         yield
+    app.state.push_pool.close()
     app.state.read_pool.close()
     close_connections(app.state.session_factory)
 

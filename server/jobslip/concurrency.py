@@ -1,7 +1,7 @@
 """Limits on the requests that hold a database session during slow work.
 
 Together they stay below the default `DATABASE_POOL_SIZE`, so that neither a burst of uploads nor a
-vendor's outage takes every session from the pushes.
+vendor's outage takes every session from the other routes.
 """
 
 from collections.abc import AsyncIterator

@@ -16,23 +16,32 @@ from starlette.requests import HTTPConnection
 CONNECT_TIMEOUT_SECONDS = 5
 
 # Releases the workspace lock of a host that died in the middle of a transaction.
-_SET_IDLE_TIMEOUT = "SET idle_in_transaction_session_timeout = '2min'"
+_COMMON_SETTINGS = {"idle_in_transaction_session_timeout": "2min"}
 
 
-def create_database_engine(database_url: str, *, setup_sql: str, **options: Any) -> Engine:
-    """Create an engine that runs `setup_sql` once on each new connection."""
+def create_database_engine(
+    database_url: str, *, settings: dict[str, str], prepare_threshold: int = 5, **options: Any
+) -> Engine:
+    """Create an engine that applies PostgreSQL's `settings` to each new connection.
+
+    psycopg prepares a statement after `prepare_threshold` executions.
+    """
     engine = create_engine(
         database_url,
         # The connection that was used last has its statements prepared and its caches warm.
         pool_use_lifo=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "prepare_threshold": prepare_threshold,
+        },
         **options,
     )
 
     @event.listens_for(engine, "connect")
     def set_up_connection(connection: psycopg.Connection, _: object) -> None:
-        connection.execute(setup_sql.encode())
+        for name, value in (_COMMON_SETTINGS | settings).items():
+            connection.execute("SELECT set_config(%s, %s, false)", (name, value))
         connection.commit()
 
     return engine
@@ -40,11 +49,7 @@ def create_database_engine(database_url: str, *, setup_sql: str, **options: Any)
 
 def create_session_factory(database_url: str, *, pool_size: int = 5) -> sessionmaker[Session]:
     engine = create_database_engine(
-        database_url,
-        setup_sql=_SET_IDLE_TIMEOUT,
-        pool_size=pool_size,
-        max_overflow=5,
-        pool_pre_ping=True,
+        database_url, settings={}, pool_size=pool_size, max_overflow=5, pool_pre_ping=True
     )
     return sessionmaker(engine, expire_on_commit=False)
 

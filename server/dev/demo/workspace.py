@@ -118,7 +118,8 @@ class DemoWorkspace:
             updated_at=int((saved_at or datetime.now(UTC)).timestamp() * 1000),
         )
         request = PushRequest(workspace_id=self.id, changes=[change])
-        response = apply_changes(self._session, caller=author or self.owner, request=request)
+        user_id = (author or self.owner).user_id
+        response = apply_changes(self._session, user_id=user_id, request=request)
         if response.results[0].error_code:
             raise ValueError(f"demo {entity} was rejected: {response.results[0].message}")
         return str(change.id)

@@ -40,6 +40,11 @@ def find_membership(session: Session, user_id: UUID) -> Membership | None:
     return Membership(user_id, row.workspace_id, row.id, row.role) if row else None
 
 
+def build_membership_error(workspace_id: UUID) -> ApiError:
+    message = f"the caller is not a member of workspace {workspace_id}"
+    return ApiError(ErrorCode.MEMBERSHIP_ENDED, message, "workspaceId")
+
+
 # The dependencies without I/O are coroutines, which saves each a trip to the thread pool.
 async def get_auth_services(connection: HTTPConnection) -> AuthServices:
     auth: AuthServices = connection.app.state.auth

@@ -24,7 +24,7 @@ from jobslip.exports.tables import ExportTable, Expression, Image, Reference
 from jobslip.field_types import MEDIA_URL_PREFIX
 from jobslip.models import Job, MediaFile
 from jobslip.models.job import JobChild
-from jobslip.sync.row_store import get_workspace_column
+from jobslip.sync.row_queries import get_workspace_column
 
 
 @dataclass(frozen=True)

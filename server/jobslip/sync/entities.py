@@ -7,7 +7,8 @@ from uuid import UUID
 from jobslip import models
 from jobslip.enums import EntityName
 from jobslip.sync import fields, permissions, records, rules
-from jobslip.sync.row_store import Model, Row, RowStore
+from jobslip.sync.row_queries import Model
+from jobslip.sync.row_store import Row, RowStore
 
 
 @dataclass(frozen=True, eq=False)

@@ -17,8 +17,8 @@ from sqlalchemy import make_url
 
 from jobslip.database import CONNECT_TIMEOUT_SECONDS
 from jobslip.field_types import MAX_SAFE_INTEGER
+from jobslip.sync.pools import SyncPool
 from jobslip.sync.pull import read_page
-from jobslip.sync.read_pool import ReadPool
 from jobslip.workspaces.lock import NOTIFICATION_CHANNEL
 
 HEARTBEAT_SECONDS = 5.0
@@ -52,7 +52,7 @@ class Subscriber:
 class _Channel:
     """The subscribers of one workspace, and the task that reads frames for them."""
 
-    def __init__(self, read_pool: ReadPool, workspace_id: UUID) -> None:
+    def __init__(self, read_pool: SyncPool, workspace_id: UUID) -> None:
         self.subscribers: set[Subscriber] = set()
         self.wakeup = asyncio.Event()
         self._read_pool = read_pool
@@ -76,7 +76,7 @@ class _Channel:
     async def _send_frame(self) -> None:
         # Copied first: whoever subscribes during the read may have joined after its snapshot.
         subscribers = list(self.subscribers)
-        page = await self._read_pool.run_read(
+        page = await self._read_pool.run_operation(
             partial(read_page, workspace_id=self._workspace_id, since=self._cursor)
         )
         user_ids = page.user_ids if page else ()
@@ -93,7 +93,7 @@ class _Channel:
 
 
 class StreamHub:
-    def __init__(self, database_url: str, read_pool: ReadPool) -> None:
+    def __init__(self, database_url: str, read_pool: SyncPool) -> None:
         self._database_url = database_url
         self._read_pool = read_pool
         self._channels: dict[str, _Channel] = {}

@@ -16,14 +16,14 @@ from jobslip.sync.row_store import Row, RowStore
 def apply_change(store: RowStore, change: ParsedChange, caller: Membership) -> None:
     """Save the merged row in `store`, or raise `ApiError` and change nothing."""
     entity = change.entity
-    stored = store.find_row(entity.model, change.id)
-    if stored is None:
-        row = _build_new_row(change, caller)
-    else:
+    stored: Row | None
+    if store.has_row(entity.model, change.id):
+        row = stored = store.get_row(entity.model, change.id)
         _authorize_edit(change, stored, caller)
-        row = stored
-
-    winning_values = _select_winning_values(change, row["field_timestamps"])
+        winning_values = _select_winning_values(change, stored["field_timestamps"])
+    else:
+        row, stored = _build_new_row(change, caller), None
+        winning_values = change.values
     if not winning_values:
         return
     _require_references(store, change, winning_values)
@@ -39,27 +39,31 @@ def apply_change(store: RowStore, change: ParsedChange, caller: Membership) -> N
 def _build_new_row(change: ParsedChange, caller: Membership) -> Row:
     """Build the row that a creation is merged into. Defaults have no timestamp."""
     entity = change.entity
-    description = f"{entity.model.__tablename__} has no row with id {change.id}"
     if not entity.is_creatable:
-        raise ApiError(ErrorCode.RECORD_NOT_FOUND, description, "id")
+        raise ApiError(ErrorCode.RECORD_NOT_FOUND, _describe_missing_row(change), "id")
+    required_columns, defaults = _split_columns(entity)
+    for column in required_columns:
+        if column not in change.values:
+            field = to_camel(column)
+            message = f"{_describe_missing_row(change)}, and a creation requires {field}"
+            raise ApiError(ErrorCode.RECORD_NOT_FOUND, message, field)
 
     row: Row = {
         "workspace_id": caller.workspace_id,
         "id": change.id,
         "deleted_at": None,
         "field_timestamps": {},
+        **defaults,
     }
-    required_columns, defaults = _split_columns(entity)
-    for column in required_columns:
-        if column not in change.values:
-            field = to_camel(column)
-            message = f"{description}, and a creation requires {field}"
-            raise ApiError(ErrorCode.RECORD_NOT_FOUND, message, field)
     if entity.author_column:
         row[entity.author_column] = caller.member_id
-    if hasattr(entity.model, "created_at"):
+    if _has_creation_time(entity):
         row["created_at"] = convert_to_datetime(change.timestamp)
-    return row | defaults
+    return row
+
+
+def _describe_missing_row(change: ParsedChange) -> str:
+    return f"{change.entity.model.__tablename__} has no row with id {change.id}"
 
 
 def _authorize_edit(change: ParsedChange, stored: Row, caller: Membership) -> None:
@@ -82,7 +86,7 @@ def _select_winning_values(change: ParsedChange, field_timestamps: dict[str, int
 def _require_references(store: RowStore, change: ParsedChange, values: Row) -> None:
     for column, id in change.referenced_ids.items():
         model = change.entity.references[column]
-        if column in values and store.find_row(model, id) is None:
+        if column in values and not store.has_row(model, id):
             code = (
                 ErrorCode.MEDIA_NOT_FOUND if model is MediaFile else ErrorCode.REFERENCE_NOT_FOUND
             )
@@ -95,6 +99,11 @@ def _get_timestamp_keys(entity: Entity) -> dict[str, str]:
     """Map each writable column to its key in `field_timestamps`: its group's first column."""
     own_keys = {column: column for column in entity.fields_schema.model_fields}
     return own_keys | {column: group[0] for group in entity.column_groups for column in group}
+
+
+@cache
+def _has_creation_time(entity: Entity) -> bool:
+    return hasattr(entity.model, "created_at")
 
 
 @cache

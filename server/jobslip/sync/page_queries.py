@@ -7,7 +7,7 @@ from sqlalchemy import Boolean, Column, Date, DateTime, Integer, String, literal
 from jobslip.models import Workspace
 from jobslip.models.base import VERSION_INDEX_PREDICATE
 from jobslip.sync.entities import ENTITIES, Entity
-from jobslip.sync.row_store import get_table, get_workspace_column
+from jobslip.sync.row_queries import get_table, get_workspace_column
 
 _INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 

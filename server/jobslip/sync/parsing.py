@@ -2,17 +2,16 @@
 
 from dataclasses import dataclass
 from functools import cache
-from typing import Any
 from uuid import UUID
 
-from pydantic import BaseModel, ValidationError, create_model
+from pydantic import TypeAdapter, ValidationError, with_config
+from typing_extensions import TypedDict  # Pydantic requires this one before Python 3.12.
 
 from jobslip.auth.dependencies import Membership
 from jobslip.errors import ApiError, ErrorCode, convert_validation_error
 from jobslip.field_types import MEDIA_URL_PREFIX
 from jobslip.models import MediaFile
 from jobslip.sync.entities import ENTITIES, Entity
-from jobslip.sync.fields import EntityFields
 from jobslip.sync.row_store import Row
 from jobslip.sync.schemas import Change, MalformedChange
 
@@ -38,11 +37,10 @@ def parse_change(
         entity = ENTITIES[change.entity]
         if entity.is_owner_only and not caller.is_owner:
             raise ApiError(ErrorCode.OWNER_REQUIRED, f"only the owner may change a {change.entity}")
-        fields = _build_partial_schema(entity).model_validate(change.fields)
+        values = _build_partial_validator(entity).validate_python(change.fields)
     except ValidationError as error:
         raise convert_validation_error(error.errors()[0]) from error
 
-    values = {column: getattr(fields, column) for column in fields.model_fields_set}
     referenced_ids = {
         column: UUID(value.removeprefix(MEDIA_URL_PREFIX)) if model is MediaFile else value
         for column, model in entity.references.items()
@@ -53,10 +51,12 @@ def parse_change(
 
 
 @cache
-def _build_partial_schema(entity: Entity) -> type[BaseModel]:
-    """Derive the schema in which every field keeps its limits but may be omitted."""
-    optional_fields: dict[str, Any] = {
-        column: (field.rebuild_annotation(), None)
+def _build_partial_validator(entity: Entity) -> TypeAdapter[Row]:
+    """Derive the validator in which every field keeps its limits but may be omitted."""
+    annotations = {
+        column: field.rebuild_annotation()
         for column, field in entity.fields_schema.model_fields.items()
     }
-    return create_model("PartialFields", __base__=EntityFields, **optional_fields)
+    # A `TypedDict` validates straight into a dictionary of the fields that were sent.
+    partial_fields = TypedDict("PartialFields", annotations, total=False)  # type: ignore[misc]
+    return TypeAdapter(with_config(entity.fields_schema.model_config)(partial_fields))

@@ -11,7 +11,7 @@ from sqlalchemy import Connection
 from jobslip.sync.entities import ENTITIES
 from jobslip.sync.page import MAX_PAGE_BYTES, Page, join_pages
 from jobslip.sync.page_queries import SELECT_PAGE, SELECT_PAGE_END, SELECT_STATE
-from jobslip.sync.read_pool import READ_POOL_SIZE, ReadPool
+from jobslip.sync.pools import READ_POOL_SIZE, SyncPool
 
 PAGE_ROW_COUNT = 5000
 # PostgreSQL builds the JSON of a statement on one core, so a large page is read as concurrent
@@ -21,10 +21,10 @@ MIN_RANGE_LENGTH = 500
 
 
 async def read_member_page(
-    read_pool: ReadPool, *, workspace_id: UUID, user_id: UUID, since: int
+    read_pool: SyncPool, *, workspace_id: UUID, user_id: UUID, since: int
 ) -> Page | None:
     """Read a full page, or return None unless the user is an active member."""
-    bounds = await read_pool.run_read(
+    bounds = await read_pool.run_operation(
         partial(_read_page_bounds, workspace_id=workspace_id, user_id=user_id, since=since)
     )
     if bounds is None or bounds.since == bounds.cursor:
@@ -35,7 +35,7 @@ async def read_member_page(
         partial(read_page, workspace_id=workspace_id, since=start, version_count=end - start)
         for start, end in pairwise([*range(since, bounds.cursor, range_length), bounds.cursor])
     ]
-    first_page, *later_pages = await asyncio.gather(*map(read_pool.run_read, reads))
+    first_page, *later_pages = await asyncio.gather(*map(read_pool.run_operation, reads))
     if first_page is None or user_id not in first_page.user_ids:
         return None
     return join_pages(first_page, later_pages)

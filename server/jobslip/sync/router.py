@@ -4,14 +4,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response, WebSocket, WebSocketDisconnect
 from fastapi.websockets import WebSocketState
+from sqlalchemy import Connection
+from sqlalchemy.orm import Session
 
-from jobslip.auth.dependencies import AuthServicesDependency, CurrentUserId, find_membership
-from jobslip.database import DatabaseSession
-from jobslip.errors import ApiError, ErrorCode
+from jobslip.auth.dependencies import AuthServicesDependency, CurrentUserId, build_membership_error
 from jobslip.field_types import MAX_SAFE_INTEGER
+from jobslip.sync.pools import SyncPool
 from jobslip.sync.pull import read_member_page
 from jobslip.sync.push import apply_changes
-from jobslip.sync.read_pool import ReadPool
 from jobslip.sync.schemas import PullResponse, PushRequest, PushResponse
 from jobslip.sync.stream import serve_socket
 
@@ -19,13 +19,15 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 
 @router.post("/push", response_model=PushResponse)
-def push_changes(body: PushRequest, user_id: CurrentUserId, session: DatabaseSession) -> Response:
+async def push_changes(request: Request, body: PushRequest, user_id: CurrentUserId) -> Response:
     """Apply changes in order. Each gets its own result, and a replay writes nothing."""
-    # As a dependency and a returned model, the lookup and the encoding would each take a thread.
-    caller = find_membership(session, user_id)
-    if caller is None or caller.workspace_id != body.workspace_id:
-        raise _build_membership_error(body.workspace_id)
-    response = apply_changes(session, caller=caller, request=body)
+
+    def apply_body(connection: Connection) -> PushResponse:
+        with Session(connection, expire_on_commit=False) as session:
+            return apply_changes(session, user_id=user_id, request=body)
+
+    push_pool: SyncPool = request.app.state.push_pool
+    response = await push_pool.run_operation(apply_body)
     return Response(
         response.model_dump_json(by_alias=True, exclude_none=True), media_type="application/json"
     )
@@ -39,12 +41,12 @@ async def pull_changes(
     since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
 ) -> Response:
     """Return the rows with `since < version <= cursor`, deleted ones included."""
-    read_pool: ReadPool = request.app.state.read_pool
+    read_pool: SyncPool = request.app.state.read_pool
     page = await read_member_page(
         read_pool, workspace_id=workspace_id, user_id=user_id, since=since
     )
     if page is None:
-        raise _build_membership_error(workspace_id)
+        raise build_membership_error(workspace_id)
     return Response(
         page.serialize_response(),
         media_type="application/json",
@@ -59,8 +61,3 @@ async def stream_changes(websocket: WebSocket, auth: AuthServicesDependency) -> 
         close_code = await serve_socket(websocket, websocket.app.state.stream_hub, auth.settings)
         if websocket.client_state == WebSocketState.CONNECTED:
             await websocket.close(close_code)
-
-
-def _build_membership_error(workspace_id: UUID) -> ApiError:
-    message = f"the caller is not a member of workspace {workspace_id}"
-    return ApiError(ErrorCode.MEMBERSHIP_ENDED, message, "workspaceId")

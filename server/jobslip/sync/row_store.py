@@ -1,32 +1,29 @@
-"""The rows that one push reads and writes, with one statement per table for each."""
+"""The rows that one push reads and writes, in as few round trips as possible."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection, Mapping
 from datetime import UTC, datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Column, Table, TextClause, TextualSelect, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from jobslip.models import Base
+from jobslip.models import AppliedChange, Base, Workspace
+from jobslip.sync.applied_changes import INSERT_CHANGE_IDS_SQL
+from jobslip.sync.row_queries import (
+    Model,
+    build_id_select,
+    build_insert_sql,
+    build_row_select,
+    get_table,
+)
 from jobslip.workspaces.lock import WorkspaceLock
 
 # Column values by column name. Dictionaries are several times faster than ORM objects here.
 Row = dict[str, Any]
-Model = type[Base]
-
-
-def get_table(model: Model) -> Table:
-    return Base.metadata.tables[model.__tablename__]
-
-
-def get_workspace_column(model: Model) -> Column[Any]:
-    """Return the column that holds the workspace id, which is `id` in `workspaces`."""
-    columns = get_table(model).columns
-    return columns.get("workspace_id", columns.id)
 
 
 class RowStore:
@@ -34,79 +31,84 @@ class RowStore:
 
     def __init__(self, lock: WorkspaceLock) -> None:
         self.lock = lock
-        self._rows: defaultdict[Model, dict[UUID, Row | None]] = defaultdict(dict)
+        self._connection = lock.session.connection()
+        # The ids that `look_up_ids` found, and those saved since.
+        self._existing_ids: defaultdict[Model, set[UUID]] = defaultdict(set)
+        self._rows: defaultdict[Model, dict[UUID, Row]] = defaultdict(dict)
         self._changed_rows: defaultdict[Model, dict[UUID, Row]] = defaultdict(dict)
+        self._edited_models: set[Model] = set()
+        self._unsaved_change_ids: list[UUID] = []
 
-    def load_rows(self, model: Model, ids: Iterable[UUID]) -> None:
-        rows = self._rows[model]
-        missing_ids = [id for id in ids if id not in rows]
-        if not missing_ids:
-            return
-        parameters = {"workspace_id": self.lock.workspace.id, "ids": to_json(missing_ids).decode()}
-        result = self.lock.session.execute(_build_select(model), parameters)
-        rows.update(dict.fromkeys(missing_ids))
-        rows.update((row.id, row._asdict()) for row in result.all())
+    def look_up_ids(self, ids_by_model: Mapping[Model, Collection[UUID]]) -> None:
+        """Find out which of the ids exist, with one statement and without reading their rows."""
+        models = {model.__tablename__: model for model in ids_by_model}
+        parameters = {name: _encode_json(ids_by_model[model]) for name, model in models.items()}
+        result = self._connection.execute(
+            build_id_select(frozenset(ids_by_model)),
+            {"workspace_id": self.lock.workspace.id, **parameters},
+        )
+        for table_name, id in result.all():
+            self._existing_ids[models[table_name]].add(id)
 
-    def find_row(self, model: Model, id: UUID) -> Row | None:
-        if id not in self._rows[model]:
-            self.load_rows(model, [id])
-        return self._rows[model][id]
+    def has_row(self, model: Model, id: UUID) -> bool:
+        """`id` must have been passed to `look_up_ids`."""
+        return id in self._existing_ids[model]
 
     def get_row(self, model: Model, id: UUID) -> Row:
         """Return a row whose existence a foreign key or an earlier check guarantees."""
-        row = self.find_row(model, id)
-        if row is None:
-            raise LookupError(f"{model.__tablename__} has no row with id {id}")
-        return row
+        rows = self._rows[model]
+        if id not in rows:
+            # The table's other rows that were looked up are likely to be needed next.
+            ids = (self._existing_ids[model] | {id}) - rows.keys()
+            result = self._connection.execute(
+                build_row_select(model),
+                {"workspace_id": self.lock.workspace.id, model.__tablename__: _encode_json(ids)},
+            )
+            rows.update((row.id, row._asdict()) for row in result.all())
+        return rows[id]
 
     def save_row(self, model: Model, row: Row) -> None:
-        self._rows[model][row["id"]] = row
-        self._changed_rows[model][row["id"]] = row
+        """Save a new row, or an edited copy of one from `get_row`."""
+        id = row["id"]
+        if id in self._rows[model]:
+            self._edited_models.add(model)
+        self._existing_ids[model].add(id)
+        self._rows[model][id] = self._changed_rows[model][id] = row
+
+    def save_change_id(self, change_id: UUID) -> None:
+        self._existing_ids[AppliedChange].add(change_id)
+        self._unsaved_change_ids.append(change_id)
 
     def flush(self) -> Session:
-        """Write the changed rows, parents first, and return a session that sees them."""
-        if self._changed_rows:
-            updated_at = datetime.now(UTC)
-            for model in sorted(self._changed_rows, key=_get_dependency_index):
-                rows = [
-                    row | {"version": self.lock.take_version(), "updated_at": updated_at}
-                    for row in self._changed_rows[model].values()
-                ]
-                self.lock.session.execute(_build_upsert(model), {"rows": to_json(rows).decode()})
-            self._changed_rows.clear()
+        """Write what was saved, with parents' versions first, and return a session that sees it."""
+        statements: list[str] = []
+        parameters: dict[str, str] = {}
+        updated_at = datetime.now(UTC).isoformat()
+        for model in sorted(self._changed_rows, key=_get_dependency_index):
+            rows = list(self._changed_rows[model].values())
+            insert = build_insert_sql(model, replaces_rows=model in self._edited_models)
+            for row in rows:
+                row["version"] = self.lock.take_version()
+                row["updated_at"] = updated_at
+            if model is Workspace:  # One statement cannot write both this row and its counters.
+                self._connection.execute(text(insert), {model.__tablename__: _encode_json(rows)})
+            else:
+                statements.append(insert)
+                parameters[model.__tablename__] = _encode_json(rows)
+        if self._unsaved_change_ids:
+            statements.append(INSERT_CHANGE_IDS_SQL)
+            parameters["change_ids"] = _encode_json(self._unsaved_change_ids)
+        if self._changed_rows or self._unsaved_change_ids:
+            self.lock.save_counters(statements, **parameters)
+        self._changed_rows.clear()
+        self._unsaved_change_ids.clear()
         return self.lock.session
+
+
+def _encode_json(values: Collection[UUID] | Collection[Row]) -> str:
+    return to_json(values).decode()
 
 
 @cache
 def _get_dependency_index(model: Model) -> int:
     return Base.metadata.sorted_tables.index(get_table(model))
-
-
-@cache
-def _build_select(model: Model) -> TextualSelect:
-    """Look up each id alone. With `id = ANY(...)`, the planner may scan the whole workspace."""
-    columns = get_table(model).columns
-    column_names = ", ".join(f'"{column.name}"' for column in columns)
-    return text(f"""
-        SELECT stored.* FROM json_array_elements_text(CAST(:ids AS json)) AS ids, LATERAL (
-            SELECT {column_names} FROM {model.__tablename__}
-            WHERE {get_workspace_column(model).name} = :workspace_id AND id = ids.value::uuid
-            LIMIT 1
-        ) AS stored
-    """).columns(*columns)
-
-
-@cache
-def _build_upsert(model: Model) -> TextClause:
-    table = get_table(model)
-    key_columns = ", ".join(column.name for column in table.primary_key)
-    assignments = ", ".join(
-        f'"{column.name}" = excluded."{column.name}"'
-        for column in table.columns
-        if not column.primary_key
-    )
-    return text(f"""
-        INSERT INTO {table.name}
-        SELECT * FROM json_populate_recordset(NULL::{table.name}, CAST(:rows AS json))
-        ON CONFLICT ({key_columns}) DO UPDATE SET {assignments}
-    """)

@@ -4,14 +4,17 @@ It hands out versions in commit order, so a pull cursor never skips a row, and i
 numbers, the job limit and the seat limit free of races.
 """
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, text
+from sqlalchemy import Text, TextualSelect, and_, bindparam, select, text
 from sqlalchemy.orm import Session
 
+from jobslip.auth.dependencies import Membership, build_membership_error
 from jobslip.errors import ApiError, ErrorCode
-from jobslip.models import Workspace
+from jobslip.models import Member, Workspace
 from jobslip.models.base import SyncedRow
 
 NOTIFICATION_CHANNEL = "workspace_changed"
@@ -22,11 +25,25 @@ _LOCK_WORKSPACE = (
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
-_SAVE_COUNTERS = text(f"""
-    UPDATE workspaces SET latest_version = :latest_version, last_job_number = :last_job_number
-    WHERE id = :id
-    RETURNING pg_notify('{NOTIFICATION_CHANNEL}', id::text)
-""")
+# This locks the member's row too, so PostgreSQL checks the condition again after a wait for the
+# workspace's row, during which the member may have been removed.
+_LOCK_MEMBER_WORKSPACE = _LOCK_WORKSPACE.add_columns(Member.id, Member.role).join(
+    Member,
+    and_(
+        Member.workspace_id == Workspace.id, Member.user_id == bindparam("user_id"), Member.active
+    ),
+)
+
+
+@lru_cache(maxsize=256)
+def _build_counters_update(statements: tuple[str, ...]) -> TextualSelect:
+    queries = ", ".join(f"write_{index} AS ({sql})" for index, sql in enumerate(statements))
+    return text(f"""
+        {f"WITH {queries}" if queries else ""}
+        UPDATE workspaces SET latest_version = :latest_version, last_job_number = :last_job_number
+        WHERE id = :workspace_id
+        RETURNING pg_notify('{NOTIFICATION_CHANNEL}', id::text)
+    """).columns(notification=Text)
 
 
 class WorkspaceLock:
@@ -34,6 +51,7 @@ class WorkspaceLock:
         self.session = session
         self.workspace = workspace
         self.latest_version = workspace.latest_version
+        self._saved_version = workspace.latest_version
         self._last_job_number = workspace.last_job_number
 
     def take_version(self) -> int:
@@ -50,17 +68,25 @@ class WorkspaceLock:
         row.updated_at = datetime.now(UTC)
         self.session.add(row)
 
+    def save_counters(self, statements: Sequence[str] = (), **parameters: str) -> None:
+        """Save the counters, and wake the workspace's streams at the commit.
+
+        `statements` run in the same round trip, in any order, and must not write `workspaces`.
+        They take `parameters` and `:workspace_id`.
+        """
+        counters = {
+            "workspace_id": self.workspace.id,
+            "latest_version": self.latest_version,
+            "last_job_number": self._last_job_number,
+        }
+        update = _build_counters_update(tuple(statements))
+        self.session.connection().execute(update, counters | parameters)
+        self._saved_version = self.latest_version
+
     def commit(self) -> None:
-        """Save the counters, wake the workspace's streams and release the lock."""
-        if self.latest_version != self.workspace.latest_version:
-            self.session.execute(
-                _SAVE_COUNTERS,
-                {
-                    "id": self.workspace.id,
-                    "latest_version": self.latest_version,
-                    "last_job_number": self._last_job_number,
-                },
-            )
+        """Save the counters if they changed, and release the lock."""
+        if self.latest_version != self._saved_version:
+            self.save_counters()
         self.session.commit()
 
 
@@ -70,3 +96,15 @@ def lock_workspace(session: Session, workspace_id: UUID) -> WorkspaceLock:
     if workspace is None:
         raise ApiError(ErrorCode.MEMBERSHIP_ENDED, f"workspace {workspace_id} does not exist")
     return WorkspaceLock(session, workspace)
+
+
+def lock_member_workspace(
+    session: Session, *, workspace_id: UUID, user_id: UUID
+) -> tuple[WorkspaceLock, Membership]:
+    """Like `lock_workspace`, but raise unless the user is an active member under the lock."""
+    parameters = {"workspace_id": workspace_id, "user_id": user_id}
+    row = session.execute(_LOCK_MEMBER_WORKSPACE, parameters).one_or_none()
+    if row is None:
+        raise build_membership_error(workspace_id)
+    workspace, member_id, role = row
+    return WorkspaceLock(session, workspace), Membership(user_id, workspace_id, member_id, role)

@@ -1,16 +1,17 @@
-"""Slow work and abandoned locks must not stop the pushes of other requests."""
+"""Slow work and abandoned locks must not stop other requests."""
 
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 from threading import Event
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import text, update
 
-from jobslip.auth.dependencies import find_membership
 from jobslip.errors import ApiError, ErrorCode
-from jobslip.sync.push import apply_changes
-from jobslip.sync.schemas import PushRequest
-from tests.invites.requests import send_invite
+from jobslip.models import Member
+from jobslip.workspaces.lock import lock_workspace
+from tests.factories import build_change
+from tests.support.locks import wait_until_lock_is_awaited
 from tests.support.network import TIMEOUT_SECONDS, wait_until
 
 FILE = {"file": ("file", b"content")}
@@ -33,7 +34,7 @@ SLOW_REQUESTS = [
 
 
 @pytest.mark.parametrize(("path", "options", "function_path"), SLOW_REQUESTS)
-def test_push_completes_during_a_burst_of_slow_requests(
+def test_other_requests_complete_during_a_burst_of_slow_requests(
     client, settings, owner, monkeypatch, path, options, function_path
 ):
     has_started, may_finish = Event(), Event()
@@ -43,6 +44,9 @@ def test_push_completes_during_a_burst_of_slow_requests(
         may_finish.wait()
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "the test has ended")
 
+    def send_requests():
+        return owner.send_push().status_code, client.get("/me", headers=owner.headers).status_code
+
     monkeypatch.setattr(f"jobslip.{function_path}", block_request)
     request_count = settings.database_pool_size * 2
     with ThreadPoolExecutor(request_count + 1) as executor:
@@ -51,9 +55,9 @@ def test_push_completes_during_a_burst_of_slow_requests(
                 executor.submit(client.post, path, headers=owner.headers, **options)
             wait_until(has_started.is_set)
             # Several in a row, so that the last ones follow the whole burst.
-            pushes = executor.submit(lambda: {owner.send_push().status_code for _ in range(10)})
+            status_codes = executor.submit(lambda: {send_requests() for _ in range(10)})
 
-            assert pushes.result(TIMEOUT_SECONDS) == {200}
+            assert status_codes.result(TIMEOUT_SECONDS) == {(200, 200)}
         finally:
             may_finish.set()
 
@@ -76,18 +80,33 @@ def test_request_that_waits_too_long_for_its_limit_gets_503(client, owner, monke
     assert [response.status_code for response in nested_responses] == [503]
 
 
+def test_database_ends_the_push_of_a_lost_host(app, client):
+    def read_timeout(connection):
+        return connection.scalar(text("SHOW idle_in_transaction_session_timeout"))
+
+    assert client.portal.call(app.state.push_pool.run_operation, read_timeout) != "0"
+
+
 def test_database_ends_the_transaction_of_a_lost_host(app, client):
     with app.state.session_factory() as session:
         assert session.scalar(text("SHOW idle_in_transaction_session_timeout")) != "0"
 
 
-def test_waiting_push_is_refused_after_its_member_was_given_to_an_invitee(owner, member, session):
-    caller = find_membership(session, member.user.id)
-    owner.save_record("member", {"active": False}, id=member.member_id)
-    send_invite(owner, memberId=str(member.member_id))
-    request = PushRequest(workspace_id=member.workspace_id, changes=[])
+@pytest.mark.parametrize("values", [{"active": False}, {"user_id": None}])
+def test_push_is_refused_if_its_member_is_removed_while_it_waits(member, session, values):
+    lock = lock_workspace(session, member.workspace_id)
+    with ThreadPoolExecutor() as executor:
+        push = executor.submit(member.send_push, build_change("customer", {"name": "Ada"}))
+        wait_until_lock_is_awaited(session)
+        session.execute(update(Member).filter_by(id=member.member_id).values(values))
+        lock.commit()
 
-    with pytest.raises(ApiError) as error:
-        apply_changes(session, caller=caller, request=request)
+        assert push.result(TIMEOUT_SECONDS).json()["errorCode"] == "membership_ended"
 
-    assert error.value.code == ErrorCode.MEMBERSHIP_ENDED
+
+def test_push_of_a_non_member_does_not_wait_for_the_lock(owner, other_owner, session):
+    lock_workspace(session, owner.workspace_id)
+
+    response = replace(other_owner, workspace_id=owner.workspace_id).send_push()
+
+    assert response.json()["errorCode"] == "membership_ended"

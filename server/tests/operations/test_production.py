@@ -22,8 +22,9 @@ from dev.production_server import (
     create_http_client,
 )
 from jobslip.workspaces.lock import lock_workspace
-from tests.factories import build_change
+from tests.factories import Actor, build_change
 from tests.operations.deployment import open_socket, receive_customer_ids
+from tests.support.locks import wait_until_lock_is_awaited
 from tests.support.network import TcpProxy, wait_until
 
 
@@ -89,20 +90,25 @@ def test_writes_through_any_worker_reach_the_sockets_of_all(remote_owner, socket
 
 def test_requests_get_503_during_a_database_outage(deployment, remote_owner):
     deployment.database_proxy.begin_outage()
-    responses = [deployment.client.get("/health"), remote_owner.send_pull()]
+    responses = [
+        deployment.client.get("/health"),
+        remote_owner.send_pull(),
+        remote_owner.send_push(),
+    ]
     deployment.database_proxy.end_outage()
 
-    assert [response.json()["errorCode"] for response in responses] == ["service_unavailable"] * 2
+    assert [response.json()["errorCode"] for response in responses] == ["service_unavailable"] * 3
 
 
-def test_first_pull_after_a_database_outage_succeeds(deployment, owner):
+@pytest.mark.parametrize("send_request", [Actor.send_pull, Actor.send_push])
+def test_first_sync_after_a_database_outage_succeeds(deployment, owner, send_request):
     with create_http_client(deployment.servers[-1].port) as client:
         single_worker_owner = replace(owner, client=client)
-        single_worker_owner.send_pull()
+        send_request(single_worker_owner)
         deployment.database_proxy.begin_outage()
         deployment.database_proxy.end_outage()
 
-        assert single_worker_owner.send_pull().status_code == 200
+        assert send_request(single_worker_owner).status_code == 200
 
 
 def test_live_updates_resume_after_a_database_outage(deployment, owner, remote_owner, sockets):
@@ -151,13 +157,6 @@ def test_logs_are_json_without_tokens_or_personal_data(deployment, remote_owner)
 
 
 def test_shutdown_closes_sockets_and_completes_a_running_push(deployment, owner, session, tmp_path):
-    def is_push_waiting():
-        query = """
-            SELECT count(*) FROM pg_locks
-            WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
-        """
-        return session.scalar(text(query)) == 1
-
     server = ProductionServer(deployment.environment, log_path=tmp_path / "log", worker_count=2)
     with ExitStack() as stack:
         stack.callback(server.stop)
@@ -167,7 +166,7 @@ def test_shutdown_closes_sockets_and_completes_a_running_push(deployment, owner,
         lock = lock_workspace(session, owner.workspace_id)
         executor = stack.enter_context(ThreadPoolExecutor())
         push = executor.submit(remote_owner.push_change, "customer", {"name": "Ada"})
-        wait_until(is_push_waiting)
+        wait_until_lock_is_awaited(session)
 
         server.process.terminate()
         with pytest.raises(ConnectionClosed) as closure:
