@@ -27,6 +27,9 @@ SETTINGS_CLASSES: tuple[type[BaseSettings], ...] = (
     BrokerSettings,
     BillingSettings,
 )
+# Allocations between collections. At Python's default, a full push is interrupted dozens of times
+# to walk objects that reference counting frees when the request ends.
+GC_THRESHOLD = 20_000
 
 
 def create_production_app() -> FastAPI:
@@ -39,6 +42,7 @@ def create_production_app() -> FastAPI:
     )
     # Without this, every full collection walks all imported modules and stalls a request.
     gc.freeze()
+    gc.set_threshold(GC_THRESHOLD)
     return app
 
 

@@ -13,11 +13,12 @@ from dev.identity_provider import derive_subject
 from jobslip.auth.dependencies import Membership, get_current_member
 from jobslip.auth.provider import Provider
 from jobslip.billing.plans import set_operator_plan
+from jobslip.clock import get_unix_ms
 from jobslip.enums import EntityName, InviteState, Plan
 from jobslip.media.service import store_upload
 from jobslip.media.storage import MediaStorage
 from jobslip.models import Member, Status, User
-from jobslip.sync.push import apply_changes
+from jobslip.sync.push import apply_batch
 from jobslip.sync.schemas import Change, PushRequest
 from jobslip.workspaces.lock import lock_workspace
 from jobslip.workspaces.schemas import CreateWorkspaceRequest
@@ -119,7 +120,9 @@ class DemoWorkspace:
         )
         request = PushRequest(workspace_id=self.id, changes=[change])
         user_id = (author or self.owner).user_id
-        response = apply_changes(self._session, user_id=user_id, request=request)
+        connection = self._session.connection()
+        response = apply_batch(connection, user_id, request, arrival_time=get_unix_ms())
+        self._session.commit()
         if response.results[0].error_code:
             raise ValueError(f"demo {entity} was rejected: {response.results[0].message}")
         return str(change.id)

@@ -47,7 +47,8 @@ def _build_source_sql(entity: Entity) -> str:
     table_name = entity.model.__tablename__
     return f"""
         FROM {table_name}
-        WHERE {workspace_column} = :workspace_id AND version > :since AND {VERSION_INDEX_PREDICATE}
+        WHERE {workspace_column} = bounds.workspace_id AND version > bounds.since
+            AND {VERSION_INDEX_PREDICATE}
     """
 
 
@@ -55,7 +56,7 @@ def _build_changes_sql(entity: Entity) -> str:
     """Build the subquery that gives the changed rows with commas between them, or NULL."""
     return f"""(
         SELECT string_agg({_build_row_sql(entity)}, ',')
-        {_build_source_sql(entity)} AND version <= :last_version
+        {_build_source_sql(entity)} AND version <= bounds.last_version
     )"""
 
 
@@ -75,19 +76,27 @@ SELECT_STATE = text("""
     FROM workspaces JOIN members ON members.workspace_id = workspaces.id
     WHERE workspaces.id = :workspace_id AND user_id = :user_id AND active
 """).columns(Workspace.latest_version, Workspace.restore_generation)
-SELECT_PAGE_END = text(f"{_VERSIONS_SQL} ORDER BY version OFFSET :row_count - 1 LIMIT 1")
+SELECT_PAGE_END = text(f"""
+    SELECT version
+    FROM (SELECT :workspace_id AS workspace_id, :since AS since) AS bounds,
+        LATERAL ({_VERSIONS_SQL} ORDER BY version OFFSET :row_count - 1 LIMIT 1) AS page_end
+""")
 # One statement, so that the rows, `latest_version` and the members come from one snapshot.
 # After `user_ids` come `byte_count` and one column per entity, all NULL above `max_bytes`.
+# `bounds` names each parameter once, because psycopg parses a long statement on every call.
 # Declaring the columns lets SQLAlchemy cache their description.
 # `OFFSET 0` keeps the planner from building an entity's column once for each reference to it.
 SELECT_PAGE = text(f"""
     SELECT latest_version, restore_generation,
         ARRAY(
-            SELECT user_id FROM members WHERE workspace_id = :workspace_id AND active
+            SELECT user_id FROM members WHERE workspace_id = bounds.workspace_id AND active
         ) AS user_ids,
         page.*
-    FROM workspaces LEFT JOIN (
+    FROM (
+        SELECT :workspace_id AS workspace_id, :since AS since, :last_version AS last_version
+    ) AS bounds
+    JOIN workspaces ON workspaces.id = bounds.workspace_id
+    LEFT JOIN LATERAL (
         SELECT {_BYTE_COUNT_SQL} AS byte_count, * FROM (SELECT {_CHANGES_SQL} OFFSET 0) AS changes
     ) AS page ON byte_count <= :max_bytes
-    WHERE id = :workspace_id
 """).columns(*map(literal_column, _PAGE_COLUMN_NAMES))

@@ -63,7 +63,7 @@ def read_page(
                 cursor=cursor,
                 latest_version=latest_version,
                 restore_generation=restore_generation,
-                user_ids=user_ids,
+                user_ids=set(user_ids),
                 fragments_by_entity={
                     entity: [fragment.encode()]
                     for entity, fragment in zip(ENTITIES, fragments, strict=True)

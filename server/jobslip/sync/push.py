@@ -5,8 +5,8 @@ from collections.abc import Collection
 from uuid import UUID
 
 import structlog
+from sqlalchemy import Connection
 from sqlalchemy.exc import DataError, IntegrityError
-from sqlalchemy.orm import Session
 
 from jobslip.clock import get_unix_ms
 from jobslip.errors import ApiError, ErrorCode
@@ -21,22 +21,23 @@ from jobslip.workspaces.lock import lock_member_workspace
 logger = structlog.get_logger()
 
 
-def apply_changes(session: Session, *, user_id: UUID, request: PushRequest) -> PushResponse:
-    return _commit_or_split_batch(session, user_id, request, arrival_time=get_unix_ms())
+def apply_changes(connection: Connection, *, user_id: UUID, request: PushRequest) -> PushResponse:
+    return _commit_or_split_batch(connection, user_id, request, arrival_time=get_unix_ms())
 
 
 def _commit_or_split_batch(
-    session: Session, user_id: UUID, request: PushRequest, *, arrival_time: int
+    connection: Connection, user_id: UUID, request: PushRequest, *, arrival_time: int
 ) -> PushResponse:
     """Commit the changes together. If the database refuses them, commit each change alone."""
     try:
-        return _commit_batch(session, user_id, request, arrival_time=arrival_time)
+        with connection.begin():
+            return apply_batch(connection, user_id, request, arrival_time=arrival_time)
     except (DataError, IntegrityError):
-        session.rollback()
         logger.exception("push_refused_by_database", change_count=len(request.changes))
 
     empty_request = request.model_copy(update={"changes": []})
-    response = _commit_batch(session, user_id, empty_request, arrival_time=arrival_time)
+    with connection.begin():
+        response = apply_batch(connection, user_id, empty_request, arrival_time=arrival_time)
     if len(request.changes) == 1:
         error = ApiError(ErrorCode.VALIDATION_FAILED, "fields violate a constraint", "fields")
         response.results = [_build_result(request.changes[0].change_id, error)]
@@ -44,18 +45,21 @@ def _commit_or_split_batch(
 
     for change in request.changes:
         single_request = request.model_copy(update={"changes": [change]})
-        part = _commit_or_split_batch(session, user_id, single_request, arrival_time=arrival_time)
+        part = _commit_or_split_batch(
+            connection, user_id, single_request, arrival_time=arrival_time
+        )
         response.results += part.results
         response.job_numbers |= part.job_numbers
         response.version, response.server_time = part.version, part.server_time
     return response
 
 
-def _commit_batch(
-    session: Session, user_id: UUID, request: PushRequest, *, arrival_time: int
+def apply_batch(
+    connection: Connection, user_id: UUID, request: PushRequest, *, arrival_time: int
 ) -> PushResponse:
+    """Lock the workspace and write the valid changes. The caller commits."""
     lock, caller = lock_member_workspace(
-        session, workspace_id=request.workspace_id, user_id=user_id
+        connection, workspace_id=request.workspace_id, user_id=user_id
     )
     current_generation = lock.workspace.restore_generation
     if request.restore_generation not in (None, current_generation):
@@ -85,7 +89,6 @@ def _commit_batch(
         if change.entity.model is Job and store.has_row(Job, change.id):
             job_numbers[str(change.id)] = store.get_row(Job, change.id)["number"]
     store.flush()
-    lock.commit()
 
     return PushResponse(
         results=[

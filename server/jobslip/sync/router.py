@@ -1,11 +1,10 @@
 from contextlib import suppress
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response, WebSocket, WebSocketDisconnect
 from fastapi.websockets import WebSocketState
-from sqlalchemy import Connection
-from sqlalchemy.orm import Session
 
 from jobslip.auth.dependencies import AuthServicesDependency, CurrentUserId, build_membership_error
 from jobslip.field_types import MAX_SAFE_INTEGER
@@ -21,13 +20,8 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 @router.post("/push", response_model=PushResponse)
 async def push_changes(request: Request, body: PushRequest, user_id: CurrentUserId) -> Response:
     """Apply changes in order. Each gets its own result, and a replay writes nothing."""
-
-    def apply_body(connection: Connection) -> PushResponse:
-        with Session(connection, expire_on_commit=False) as session:
-            return apply_changes(session, user_id=user_id, request=body)
-
     push_pool: SyncPool = request.app.state.push_pool
-    response = await push_pool.run_operation(apply_body)
+    response = await push_pool.run_operation(partial(apply_changes, user_id=user_id, request=body))
     return Response(
         response.model_dump_json(by_alias=True, exclude_none=True), media_type="application/json"
     )

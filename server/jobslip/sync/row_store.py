@@ -8,8 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import text
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection, text
 
 from jobslip.models import AppliedChange, Base, Workspace
 from jobslip.sync.applied_changes import INSERT_CHANGE_IDS_SQL
@@ -20,7 +19,7 @@ from jobslip.sync.row_queries import (
     build_row_select,
     get_table,
 )
-from jobslip.workspaces.lock import WorkspaceLock
+from jobslip.workspaces.lock import ConnectionLock
 
 # Column values by column name. Dictionaries are several times faster than ORM objects here.
 Row = dict[str, Any]
@@ -29,9 +28,8 @@ Row = dict[str, Any]
 class RowStore:
     """Caches rows of the locked workspace, and holds changed rows until `flush`."""
 
-    def __init__(self, lock: WorkspaceLock) -> None:
+    def __init__(self, lock: ConnectionLock) -> None:
         self.lock = lock
-        self._connection = lock.session.connection()
         # The ids that `look_up_ids` found, and those saved since.
         self._existing_ids: defaultdict[Model, set[UUID]] = defaultdict(set)
         self._rows: defaultdict[Model, dict[UUID, Row]] = defaultdict(dict)
@@ -43,7 +41,7 @@ class RowStore:
         """Find out which of the ids exist, with one statement and without reading their rows."""
         models = {model.__tablename__: model for model in ids_by_model}
         parameters = {name: _encode_json(ids_by_model[model]) for name, model in models.items()}
-        result = self._connection.execute(
+        result = self.lock.connection.execute(
             build_id_select(frozenset(ids_by_model)),
             {"workspace_id": self.lock.workspace.id, **parameters},
         )
@@ -60,7 +58,7 @@ class RowStore:
         if id not in rows:
             # The table's other rows that were looked up are likely to be needed next.
             ids = (self._existing_ids[model] | {id}) - rows.keys()
-            result = self._connection.execute(
+            result = self.lock.connection.execute(
                 build_row_select(model),
                 {"workspace_id": self.lock.workspace.id, model.__tablename__: _encode_json(ids)},
             )
@@ -79,8 +77,8 @@ class RowStore:
         self._existing_ids[AppliedChange].add(change_id)
         self._unsaved_change_ids.append(change_id)
 
-    def flush(self) -> Session:
-        """Write what was saved, with parents' versions first, and return a session that sees it."""
+    def flush(self) -> Connection:
+        """Write what was saved, with parents' versions first, and return the connection."""
         statements: list[str] = []
         parameters: dict[str, str] = {}
         updated_at = datetime.now(UTC).isoformat()
@@ -91,7 +89,9 @@ class RowStore:
                 row["version"] = self.lock.take_version()
                 row["updated_at"] = updated_at
             if model is Workspace:  # One statement cannot write both this row and its counters.
-                self._connection.execute(text(insert), {model.__tablename__: _encode_json(rows)})
+                self.lock.connection.execute(
+                    text(insert), {model.__tablename__: _encode_json(rows)}
+                )
             else:
                 statements.append(insert)
                 parameters[model.__tablename__] = _encode_json(rows)
@@ -102,7 +102,7 @@ class RowStore:
             self.lock.save_counters(statements, **parameters)
         self._changed_rows.clear()
         self._unsaved_change_ids.clear()
-        return self.lock.session
+        return self.lock.connection
 
 
 def _encode_json(values: Collection[UUID] | Collection[Row]) -> str:

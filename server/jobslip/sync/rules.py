@@ -30,10 +30,10 @@ def apply_member_rules(store: RowStore, stored: Row | None, row: Row) -> None:
         if row["invite_state"] == InviteState.PENDING:
             row["invite_state"] = InviteState.REVOKED
     elif stored is None or not stored["active"]:
-        session = store.flush()
-        require_free_seat(session, store.lock.workspace)
+        connection = store.flush()
+        require_free_seat(connection, store.lock.workspace)
         has_joined_elsewhere = exists().where(Member.user_id == row["user_id"], Member.active)
-        if row["user_id"] and session.scalar(select(has_joined_elsewhere)):
+        if row["user_id"] and connection.scalar(select(has_joined_elsewhere)):
             row.update(user_id=None, invite_state=None)
 
 

@@ -9,13 +9,14 @@ from datetime import UTC, datetime
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Text, TextualSelect, and_, bindparam, select, text
+from sqlalchemy import Connection, Text, TextualSelect, bindparam, select, text
 from sqlalchemy.orm import Session
 
 from jobslip.auth.dependencies import Membership, build_membership_error
 from jobslip.errors import ApiError, ErrorCode
 from jobslip.models import Member, Workspace
 from jobslip.models.base import SyncedRow
+from jobslip.workspaces.state import WorkspaceState
 
 NOTIFICATION_CHANNEL = "workspace_changed"
 
@@ -27,11 +28,12 @@ _LOCK_WORKSPACE = (
 )
 # This locks the member's row too, so PostgreSQL checks the condition again after a wait for the
 # workspace's row, during which the member may have been removed.
-_LOCK_MEMBER_WORKSPACE = _LOCK_WORKSPACE.add_columns(Member.id, Member.role).join(
-    Member,
-    and_(
-        Member.workspace_id == Workspace.id, Member.user_id == bindparam("user_id"), Member.active
-    ),
+_LOCK_MEMBER_WORKSPACE = (
+    select(Member.id, Member.role, *(getattr(Workspace, name) for name in WorkspaceState._fields))
+    .join_from(Workspace, Member, Member.workspace_id == Workspace.id)
+    .where(Workspace.id == bindparam("workspace_id"))
+    .where(Member.user_id == bindparam("user_id"), Member.active)
+    .with_for_update(key_share=True)
 )
 
 
@@ -46,9 +48,11 @@ def _build_counters_update(statements: tuple[str, ...]) -> TextualSelect:
     """).columns(notification=Text)
 
 
-class WorkspaceLock:
-    def __init__(self, session: Session, workspace: Workspace) -> None:
-        self.session = session
+class ConnectionLock:
+    """The lock of a transaction that writes with SQL, and calls `save_counters` itself."""
+
+    def __init__(self, connection: Connection, workspace: Workspace | WorkspaceState) -> None:
+        self.connection = connection
         self.workspace = workspace
         self.latest_version = workspace.latest_version
         self._saved_version = workspace.latest_version
@@ -62,12 +66,6 @@ class WorkspaceLock:
         self._last_job_number += 1
         return self._last_job_number
 
-    def mark_changed(self, row: SyncedRow) -> None:
-        """Add a new or edited ORM row to the session, with the next version."""
-        row.version = self.take_version()
-        row.updated_at = datetime.now(UTC)
-        self.session.add(row)
-
     def save_counters(self, statements: Sequence[str] = (), **parameters: str) -> None:
         """Save the counters, and wake the workspace's streams at the commit.
 
@@ -80,8 +78,24 @@ class WorkspaceLock:
             "last_job_number": self._last_job_number,
         }
         update = _build_counters_update(tuple(statements))
-        self.session.connection().execute(update, counters | parameters)
+        self.connection.execute(update, counters | parameters)
         self._saved_version = self.latest_version
+
+
+class WorkspaceLock(ConnectionLock):
+    """The lock of a transaction that writes through an ORM session."""
+
+    workspace: Workspace
+
+    def __init__(self, session: Session, workspace: Workspace) -> None:
+        super().__init__(session.connection(), workspace)
+        self.session = session
+
+    def mark_changed(self, row: SyncedRow) -> None:
+        """Add a new or edited ORM row to the session, with the next version."""
+        row.version = self.take_version()
+        row.updated_at = datetime.now(UTC)
+        self.session.add(row)
 
     def commit(self) -> None:
         """Save the counters if they changed, and release the lock."""
@@ -99,12 +113,13 @@ def lock_workspace(session: Session, workspace_id: UUID) -> WorkspaceLock:
 
 
 def lock_member_workspace(
-    session: Session, *, workspace_id: UUID, user_id: UUID
-) -> tuple[WorkspaceLock, Membership]:
+    connection: Connection, *, workspace_id: UUID, user_id: UUID
+) -> tuple[ConnectionLock, Membership]:
     """Like `lock_workspace`, but raise unless the user is an active member under the lock."""
     parameters = {"workspace_id": workspace_id, "user_id": user_id}
-    row = session.execute(_LOCK_MEMBER_WORKSPACE, parameters).one_or_none()
+    row = connection.execute(_LOCK_MEMBER_WORKSPACE, parameters).one_or_none()
     if row is None:
         raise build_membership_error(workspace_id)
-    workspace, member_id, role = row
-    return WorkspaceLock(session, workspace), Membership(user_id, workspace_id, member_id, role)
+    member_id, role, *state_values = row
+    lock = ConnectionLock(connection, WorkspaceState._make(state_values))
+    return lock, Membership(user_id, workspace_id, member_id, role)

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import func, select, update
+from structlog.testing import capture_logs
 
 from jobslip.enums import EntityName
 from jobslip.models import AppliedChange
@@ -118,6 +119,30 @@ def test_change_repeated_within_one_push_is_applied_once(owner):
     owner.push_changes(creation, edit, creation)
 
     assert [customer["name"] for customer in owner.pull_records("customer")] == ["New"]
+
+
+def test_row_written_twice_by_one_push_violates_no_constraint(owner):
+    # The rule for a running timer writes the pending rows before it queries.
+    fields = build_time_entry_fields(owner, owner.create_job()) | {"end": None}
+    creation = build_change("timeEntry", fields)
+    edit = build_change("timeEntry", {"note": "Edited"}, id=creation["id"])
+
+    with capture_logs() as logs:
+        owner.push_changes(creation, edit)
+
+    assert "push_refused_by_database" not in [entry["event"] for entry in logs]
+    assert owner.pull_record("timeEntry", creation["id"])["note"] == "Edited"
+
+
+def test_push_that_edits_the_workspace_saves_its_counters_too(owner):
+    job = build_change("job", owner.build_job_fields())
+    edit = build_change("workspace", {"name": "Renamed"}, id=owner.workspace_id)
+
+    version = owner.send_push(edit, job).json()["version"]
+
+    page = owner.send_pull().json()
+    assert (page["latestVersion"], page["changes"]["workspace"][0]["name"]) == (version, "Renamed")
+    assert owner.pull_record("job", owner.create_job())["number"] == 2
 
 
 def test_rejected_change_can_be_retried_with_its_change_id(owner):
