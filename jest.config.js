@@ -3,6 +3,14 @@ const common = {
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
 };
 
+/** jest-expo's own Babel caller, plus React Compiler, which the bundles use. */
+const BABEL_CALLER = {
+  name: 'metro',
+  bundler: 'jest',
+  platform: 'ios',
+  supportsReactCompiler: true,
+};
+
 const nodeProject = {
   ...common,
   testEnvironment: 'node',
@@ -26,6 +34,7 @@ module.exports = {
       ...common,
       displayName: 'components',
       preset: 'jest-expo',
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: BABEL_CALLER }] },
       testMatch: ['**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: [

@@ -1,7 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const rootConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
 config.watchFolders = [path.join(__dirname, '..')];
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.venv[\\/]/].flat();
 

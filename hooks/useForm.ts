@@ -46,19 +46,29 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
   const submittedValues = useRef<Values>(null);
 
-  const formik = useFormik<Values>({
+  // Destructured, so that a change in the rest of Formik's state re-renders no field.
+  const {
+    values,
+    errors: formikErrors,
+    dirty: isDirty,
+    isSubmitting,
+    setFieldValue,
+    setValues,
+    resetForm,
+    submitForm,
+  } = useFormik<Values>({
     initialValues,
     validateOnChange: hasTriedSubmit,
-    validate(values) {
-      const entries = Object.entries(options.validate?.(values) ?? {});
+    validate(typedValues) {
+      const entries = Object.entries(options.validate?.(typedValues) ?? {});
       return Object.fromEntries(entries.filter(([, message]) => message)) as FormikErrors<Values>;
     },
-    async onSubmit(values) {
-      if (submittedValues.current === values) return;
-      submittedValues.current = values;
+    async onSubmit(typedValues) {
+      if (submittedValues.current === typedValues) return;
+      submittedValues.current = typedValues;
       setSubmitError(undefined);
       try {
-        if ((await options.onSubmit(values, initialValues)) === false) {
+        if ((await options.onSubmit(typedValues, initialValues)) === false) {
           submittedValues.current = null;
         }
       } catch (error) {
@@ -68,30 +78,30 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
     },
   });
 
-  const errors = formik.errors as FormErrors<Values>;
+  const errors = formikErrors as FormErrors<Values>;
   return {
-    values: formik.values,
+    values,
     errors,
-    isDirty: formik.dirty,
-    isSubmitting: formik.isSubmitting,
+    isDirty,
+    isSubmitting,
     submitError,
     hasVisibleErrors: Object.keys(errors).length > 0,
-    hasUnsavedChanges: () => formik.dirty && submittedValues.current !== formik.values,
+    hasUnsavedChanges: () => isDirty && submittedValues.current !== values,
     bindField: (name) => ({
-      value: formik.values[name],
+      value: values[name],
       error: errors[name],
-      onChange: (value) => void formik.setFieldValue(String(name), value),
+      onChange: (value) => void setFieldValue(String(name), value),
     }),
-    setValues: (changes) => void formik.setValues((values) => ({ ...values, ...changes })),
-    reset(values = initialValues) {
+    setValues: (changes) => void setValues((current) => ({ ...current, ...changes })),
+    reset(newValues) {
       submittedValues.current = null;
-      setInitialValues(values);
+      setInitialValues(newValues ?? initialValues);
       setHasTriedSubmit(false);
-      formik.resetForm({ values });
+      resetForm({ values: newValues ?? initialValues });
     },
     async submit() {
       setHasTriedSubmit(true);
-      await formik.submitForm();
+      await submitForm();
     },
   };
 }

@@ -24,18 +24,22 @@ export function MainTabs(): ReactElement {
       />
       <Tab.Screen
         name="Customers"
-        component={CustomersScreen}
+        getComponent={() => CustomersScreen}
         options={createTabOptions(labels.customer.plural, 'person')}
       />
-      <Tab.Screen name="Team" component={TeamScreen} options={createTabOptions('Team', 'people')} />
+      <Tab.Screen
+        name="Team"
+        getComponent={() => TeamScreen}
+        options={createTabOptions('Team', 'people')}
+      />
       <Tab.Screen
         name="Reports"
-        component={ReportsScreen}
+        getComponent={() => ReportsScreen}
         options={createTabOptions('Reports', 'stats-chart')}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={createTabOptions('Settings', 'settings')}
       />
     </Tab.Navigator>

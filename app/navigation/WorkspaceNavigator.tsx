@@ -38,35 +38,35 @@ export function WorkspaceNavigator(): ReactElement {
       <Stack.Screen name="Main" component={MainTabs} />
       <Stack.Screen
         name="JobDetail"
-        component={JobDetailScreen}
+        getComponent={() => JobDetailScreen}
         getId={({ params }) => params.jobId}
       />
-      <Stack.Screen name="JobEdit" component={JobEditScreen} />
+      <Stack.Screen name="JobEdit" getComponent={() => JobEditScreen} />
       <Stack.Screen
         name="PhotoViewer"
-        component={PhotoViewerScreen}
+        getComponent={() => PhotoViewerScreen}
         options={{ gestureEnabled: false, animation: 'fade' }}
       />
       <Stack.Screen
         name="Signature"
-        component={SignatureScreen}
+        getComponent={() => SignatureScreen}
         options={{ gestureEnabled: false }}
       />
-      <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
-      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-      <Stack.Screen name="CloseOutDay" component={CloseOutDayScreen} />
-      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-      <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
-      <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} />
-      <Stack.Screen name="CustomerImport" component={CustomerImportScreen} />
-      <Stack.Screen name="EmployeeEdit" component={EmployeeEditScreen} />
-      <Stack.Screen name="ReportEntries" component={ReportEntriesScreen} />
-      <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
-      <Stack.Screen name="Labels" component={LabelsScreen} />
-      <Stack.Screen name="Statuses" component={StatusesScreen} />
-      <Stack.Screen name="Reminder" component={ReminderScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen name="PdfPreview" getComponent={() => PdfPreviewScreen} />
+      <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+      <Stack.Screen name="CloseOutDay" getComponent={() => CloseOutDayScreen} />
+      <Stack.Screen name="SyncStatus" getComponent={() => SyncStatusScreen} />
+      <Stack.Screen name="CustomerDetail" getComponent={() => CustomerDetailScreen} />
+      <Stack.Screen name="CustomerEdit" getComponent={() => CustomerEditScreen} />
+      <Stack.Screen name="CustomerImport" getComponent={() => CustomerImportScreen} />
+      <Stack.Screen name="EmployeeEdit" getComponent={() => EmployeeEditScreen} />
+      <Stack.Screen name="ReportEntries" getComponent={() => ReportEntriesScreen} />
+      <Stack.Screen name="CompanyProfile" getComponent={() => CompanyProfileScreen} />
+      <Stack.Screen name="Labels" getComponent={() => LabelsScreen} />
+      <Stack.Screen name="Statuses" getComponent={() => StatusesScreen} />
+      <Stack.Screen name="Reminder" getComponent={() => ReminderScreen} />
+      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
     </Stack.Navigator>
   );
 }

@@ -26,13 +26,13 @@ export function ListRow({
   description,
   icon,
   tone = 'primary',
-  leading = icon && <IconTile icon={icon} tone={tone} />,
+  leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} />,
+  trailing,
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.texts}>
         <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
@@ -43,7 +43,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      {trailing === undefined ? onPress && <Icon name="chevron-forward" size={18} /> : trailing}
     </>
   );
   if (onPress) {
