@@ -15,11 +15,12 @@ import { formatMoney } from '@/models/money';
 import { formatHours, formatMileage } from '@/models/numberFormat';
 import {
   type BreakdownRow,
-  calculateBreakdown,
   type Dimension,
+  listBreakdownRows,
   type ReportEntries,
 } from '@/models/reports/report';
 import { joinDetails } from '@/models/text';
+import { calculateTotals } from '@/models/totals';
 
 import { useDimensionTitle } from './useDimensionTitle';
 
@@ -40,13 +41,11 @@ export function Breakdown({ dimension, entries, range }: BreakdownProps): ReactE
   const pricing = usePricing();
   const getTitle = useDimensionTitle();
   const [visibleRowCount, setVisibleRowCount] = useState(INITIAL_ROW_COUNT);
-  const rows = useMemo(
-    () => calculateBreakdown(entries, dimension, pricing),
-    [entries, dimension, pricing],
-  );
+  const rows = useMemo(() => listBreakdownRows(entries, dimension), [entries, dimension]);
   if (rows.length === 0) return null;
 
-  function describeRow({ totals, entries: rowEntries }: BreakdownRow): string {
+  function describeRow({ entries: rowEntries }: BreakdownRow): string {
+    const totals = calculateTotals(rowEntries, pricing);
     const mileage =
       Object.keys(totals.mileage).length > 0 && formatMileage(totals.mileage, 'km', locale);
     if (dimension === 'vehicleId') {

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Card } from '@/components/ui/Card';
 import { PlainView } from '@/components/ui/PlainView';
@@ -23,6 +23,7 @@ interface HoursChartProps extends DateRange {
 }
 
 export function HoursChart({ timeEntries, startDate, endDate }: HoursChartProps): ReactElement {
+  const { colors } = useUnistyles().theme;
   const locale = useLocale();
   const today = useToday();
   const bars = useMemo(
@@ -31,7 +32,7 @@ export function HoursChart({ timeEntries, startDate, endDate }: HoursChartProps)
   );
   const maxMinutes = Math.max(1, ...bars.map((bar) => bar.minutes));
   const hasLabels = bars.length <= MAX_LABELLED_BAR_COUNT;
-  const title = bars[0]?.startDate === bars[0]?.endDate ? 'Hours by day' : 'Hours over the range';
+  const isDaily = bars.every((bar) => bar.startDate === bar.endDate);
   const description = bars
     .filter((bar) => bar.minutes > 0)
     .map((bar) => `${formatRange(bar, today, locale)}: ${formatHours(bar.minutes, locale)}`)
@@ -40,7 +41,7 @@ export function HoursChart({ timeEntries, startDate, endDate }: HoursChartProps)
   return (
     <Card style={styles.card}>
       <View style={styles.spread}>
-        <Text weight="semibold">{title}</Text>
+        <Text weight="semibold">{isDaily ? 'Hours by day' : 'Hours over the range'}</Text>
         {!hasLabels && (
           <Text variant="detail" color="secondary">
             Most: {formatHours(maxMinutes, locale)}
@@ -60,10 +61,10 @@ export function HoursChart({ timeEntries, startDate, endDate }: HoursChartProps)
                 width: '100%',
                 maxWidth: MAX_BAR_WIDTH,
                 height: Math.max(3, (PLOT_HEIGHT * bar.minutes) / maxMinutes),
+                borderRadius: 4,
+                backgroundColor: bar.minutes > 0 ? colors.primaryFill : colors.border,
               }}
-            >
-              <View style={styles.bar(bar.minutes > 0)} />
-            </PlainView>
+            />
             {hasLabels && (
               <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
                 {formatDate(bar.startDate, 'weekday', locale)}
@@ -94,9 +95,4 @@ const styles = StyleSheet.create((theme) => ({
     gap: hasLabels ? 8 : 2,
   }),
   column: { flex: 1, alignItems: 'center', gap: 4 },
-  bar: (hasHours: boolean) => ({
-    flex: 1,
-    borderRadius: 4,
-    backgroundColor: hasHours ? theme.colors.primaryFill : theme.colors.border,
-  }),
 }));

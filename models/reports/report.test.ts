@@ -2,7 +2,7 @@ import { buildMaterialLine, buildTimeEntry, buildTrip } from '@/test/factories';
 
 import { sumDecimals } from '../money';
 import { calculateTotals } from '../totals';
-import { calculateBreakdown, filterEntries, listEntriesByDay } from './report';
+import { listBreakdownRows, filterEntries, listEntriesByDay } from './report';
 
 const pricing = {
   currency: 'USD',
@@ -43,21 +43,21 @@ const entries = {
 };
 
 test.each(['jobId', 'memberId'] as const)('the rows by %s add up to the total', (dimension) => {
-  const rowCosts = calculateBreakdown(entries, dimension, pricing).map(
-    (row) => row.totals.totalCost,
+  const rowCosts = listBreakdownRows(entries, dimension).map(
+    (row) => calculateTotals(row.entries, pricing).totalCost,
   );
 
   expect(sumDecimals(rowCosts).toFixed(2)).toBe(calculateTotals(entries, pricing).totalCost);
 });
 
 test('rows with more hours come first', () => {
-  const rows = calculateBreakdown(entries, 'jobId', pricing);
+  const rows = listBreakdownRows(entries, 'jobId');
 
   expect(rows.map((row) => row.id)).toEqual(['sink', 'boiler']);
 });
 
 test('a vehicle’s row holds only trips', () => {
-  const [row] = calculateBreakdown(entries, 'vehicleId', pricing);
+  const [row] = listBreakdownRows(entries, 'vehicleId');
 
   expect(row.entries).toEqual({ timeEntries: [], materialLines: [], trips: entries.trips });
 });

@@ -1,7 +1,7 @@
 import { type CalendarDate, toCalendarDate } from '../dates';
 import type { MaterialLine, TimeEntry, Trip } from '../records';
 import { sortByField } from '../sorting';
-import { calculateMinutes, calculateTotals, type Pricing, type Totals } from '../totals';
+import { calculateMinutes, sumMinutes } from '../totals';
 
 export interface ReportEntries {
   timeEntries: TimeEntry[];
@@ -21,7 +21,7 @@ export type Dimension = keyof EntryFilter;
 export interface BreakdownRow {
   id: string;
   entries: ReportEntries;
-  totals: Totals;
+  minutes: number;
 }
 
 type Entry = TimeEntry | MaterialLine | Trip;
@@ -65,19 +65,15 @@ function groupEntries(entries: ReportEntries, dimension: Dimension): Map<string,
   return groups;
 }
 
-/** Returns the totals per employee, job or vehicle: most hours first, then most entries. */
-export function calculateBreakdown(
-  entries: ReportEntries,
-  dimension: Dimension,
-  pricing: Pricing,
-): BreakdownRow[] {
+/** Returns the entries per employee, job or vehicle: most hours first, then most entries. */
+export function listBreakdownRows(entries: ReportEntries, dimension: Dimension): BreakdownRow[] {
   return Array.from(groupEntries(entries, dimension), ([id, group]) => ({
     id,
     entries: group,
-    totals: calculateTotals(group, pricing),
+    minutes: sumMinutes(group.timeEntries),
   })).sort(
     (first, second) =>
-      second.totals.minutes - first.totals.minutes ||
+      second.minutes - first.minutes ||
       countEntries(second.entries) - countEntries(first.entries) ||
       (first.id < second.id ? -1 : 1),
   );
