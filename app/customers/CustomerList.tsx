@@ -48,8 +48,7 @@ export function CustomerList({ customers }: { customers: Customer[] }): ReactEle
         />
       </View>
       <List
-        // Starting or clearing a search returns to the top of the list.
-        key={query === '' ? 'all' : 'matches'}
+        scrollResetKey={query}
         data={matches}
         extraData={jobCounts}
         keyExtractor={(customer) => customer.id}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -7,16 +7,31 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { ListCell } from './ListCell';
 
 interface ListProps<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
   hasFloatingButton?: boolean;
 }
 
 /** A virtualised list with the standard gutter and gap, centred on a tablet. */
-export function List<Item>({ hasFloatingButton, ...props }: ListProps<Item>): ReactElement {
+export function List<Item>({
+  scrollResetKey,
+  hasFloatingButton,
+  ...props
+}: ListProps<Item>): ReactElement {
   const { gutter } = useUnistyles().theme.space;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const appliedResetKey = useRef(scrollResetKey);
+
+  useEffect(() => {
+    if (scrollResetKey === appliedResetKey.current) return;
+    appliedResetKey.current = scrollResetKey;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <View style={styles.column}>
       <FlashList
+        ref={listRef}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemGap}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
 
 import { JobCard } from '@/components/JobCard';
 import { List } from '@/components/ui/List';
@@ -25,19 +25,14 @@ export function JobColumn({ column, query, emptyState }: JobColumnProps): ReactE
   const { jobs, status } = column;
   const refreshProps = useSyncRefresh();
   const { filter } = useBoardFilter();
-  const listRef = useRef<FlashListRef<Job>>(null);
   const sortedJobs = useMemo(
     () => rankExactNumberFirst(sortColumnJobs(jobs, status.isClosed), query),
     [jobs, status.isClosed, query],
   );
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filter]);
-
   return (
     <List
-      ref={listRef}
+      scrollResetKey={`${filter} ${query}`}
       data={sortedJobs}
       renderItem={renderJob}
       keyExtractor={getJobKey}
