@@ -21,10 +21,14 @@ export function imitatePhone(): void {
 
   const style = document.createElement('style');
   style.textContent = `
-    /* A covered screen keeps its size, without which a list would mount every row. */
-    [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+    /* A covered screen is not drawn but keeps its size, without which a list would mount every row. */
+    [aria-hidden='true'][style*='display: none'] {
+      display: flex !important;
+      visibility: hidden;
+      content-visibility: hidden;
+    }
     #root { overflow: clip; }
-    div:has(> input[role=switch]) > div:nth-child(2) { background-color: white !important; }
+    div:has(+ input[role=switch]) { background-color: white !important; }
   `;
   document.head.append(style);
 }
