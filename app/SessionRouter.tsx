@@ -19,7 +19,7 @@ export function SessionRouter(): ReactElement {
     case 'loading':
       return (
         <CenteredScreen>
-          <LoadingState />
+          <LoadingState message="Opening Jobslip" />
         </CenteredScreen>
       );
     case 'loadFailed':

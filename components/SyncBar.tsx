@@ -12,7 +12,8 @@ import { CHANGE_NOUN, formatCount } from '@/models/labels';
 function getMessage(status: ReturnType<typeof useSyncStatus>): { text: string; tone: Tone } | null {
   if (status.hasStorageError) return { text: 'The phone’s storage is full', tone: 'danger' };
   if (!status.isOnline) {
-    const changes = formatCount(status.pendingChangeCount, CHANGE_NOUN);
+    const count = status.pendingChangeCount;
+    const changes = count === 0 ? 'no changes' : formatCount(count, CHANGE_NOUN);
     return { text: `Offline – ${changes} pending`, tone: 'warning' };
   }
   if (status.rejectedChangeCount > 0) {

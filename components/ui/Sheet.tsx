@@ -143,5 +143,5 @@ const styles = StyleSheet.create((theme) => ({
   },
   content: { gap: 12, paddingHorizontal: 16 },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10, marginBottom: -4 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 9 },
 }));

@@ -97,6 +97,16 @@ test('job without a rate, then deleted elsewhere', async ({ company, openDevice 
   await captureScreen(page, 'jobs/deleted-elsewhere');
 });
 
+test('job deleted elsewhere while it is edited', async ({ company, openDevice }) => {
+  const jobId = await company.createJob();
+  const page = await openDevice(company.user);
+  await openJob(page);
+  await selectJobAction(page, 'Edit');
+  await deleteJobElsewhere(company, jobId);
+  await expect(getText(page, /was deleted meanwhile/)).toBeVisible();
+  await captureScreen(page, 'jobs/edit-deleted-elsewhere');
+});
+
 test('new job', async ({ openDevice }) => {
   const page = await openDevice(DEMO_USERS.owner);
   await pressButton(page, 'New job');

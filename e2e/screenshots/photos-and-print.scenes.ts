@@ -46,6 +46,9 @@ test('photos', async ({ browser, company, openDevice }) => {
   await takePhoto(page, await renderPhoto(browser));
   await expect(getText(page, 'Waiting')).toBeVisible();
   await captureMainScreen(page, 'photos/grid-offline');
+  await openTab(page, 'Overview');
+  await pressButton(page, 'Start timer');
+  await openTab(page, 'Photos');
   await pressButton(page, 'Photo 7 of 8');
   await captureScreen(page, 'photos/viewer-offline');
 });

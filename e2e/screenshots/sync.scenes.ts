@@ -1,10 +1,17 @@
-import { getButton, openJob, openTab, pressButton, setOffline } from '../support/actions';
+import {
+  getButton,
+  openJob,
+  openTab,
+  pressButton,
+  setOffline,
+  waitUntilSynced,
+} from '../support/actions';
 import { captureMainScreen, captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { createJobs, editJob, exceedLimitOffline } from '../support/jobActions';
 import { renderPhoto } from '../support/sampleImages';
 import { failUpload } from '../support/ticketActions';
-import { addMaterial, logTime } from '../support/worklogActions';
+import { addMaterial, logTime, setStorageFull } from '../support/worklogActions';
 
 test('sync status', async ({ company, openDevice }) => {
   await company.createJob();
@@ -30,6 +37,17 @@ test('needs attention', async ({ company, openDevice }) => {
   await captureMainScreen(page, 'sync/needs-attention');
   await pressButton(page, 'Discard');
   await captureScreen(page, 'sync/discard');
+});
+
+test('full storage', async ({ company, openDevice }) => {
+  const page = await openDevice(company.user);
+  await waitUntilSynced(page);
+  await setStorageFull(page, true);
+  await company.createJob();
+  await getButton(page, 'The phone’s storage is full').waitFor();
+  await captureScreen(page, 'sync/storage-full-bar');
+  await pressButton(page, 'The phone’s storage is full');
+  await captureScreen(page, 'sync/storage-full');
 });
 
 test('failed upload', async ({ browser, company, openDevice }) => {

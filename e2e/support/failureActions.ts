@@ -15,6 +15,15 @@ export async function crashScreen(page: Page): Promise<void> {
   await restoreFormat.evaluate((restore) => void restore());
 }
 
+/** Restarts the app with a storage that never answers the listing of its keys. */
+export async function restartWithStalledStorage(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    IDBObjectStore.prototype.getAllKeys = () => ({}) as IDBRequest;
+  });
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+}
+
 /** Signs in while every pull fails. Returns a function that lets pulls through again. */
 export async function interruptFirstSync(page: Page, user: User): Promise<() => Promise<void>> {
   const abortRequest = (route: Route) => route.abort();

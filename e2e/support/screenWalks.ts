@@ -7,7 +7,7 @@ import type { ScreenWalker } from './ScreenWalker';
 
 // Every walk starts on the board of an owner whose workspace has `LONG_LABELS`.
 
-export async function walkBoardAndJob(walker: ScreenWalker): Promise<void> {
+async function walkBoardAndJob(walker: ScreenWalker): Promise<void> {
   const { page } = walker;
   await walker.visitTab('board', getPlural('job'), 'Quayside Café');
   await walker.visitSheet('filter', 'Filter');
@@ -28,7 +28,7 @@ export async function walkBoardAndJob(walker: ScreenWalker): Promise<void> {
   await walker.visitScreen('pdf-preview', 'Print PDF', () => getButton(page, 'Print').waitFor());
 }
 
-export async function walkJobTabs(walker: ScreenWalker): Promise<void> {
+async function walkJobTabs(walker: ScreenWalker): Promise<void> {
   const { page } = walker;
   await openJob(page, 'Quayside Café');
   await walker.visitTab('tasks', getPlural('task'), 'Drain tank');
@@ -51,7 +51,7 @@ export async function walkJobTabs(walker: ScreenWalker): Promise<void> {
   await walker.visitDialog('delete-photo', `Delete ${getLower('photo')}`);
 }
 
-export async function walkCustomersTeamAndReports(walker: ScreenWalker): Promise<void> {
+async function walkCustomersTeamAndReports(walker: ScreenWalker): Promise<void> {
   const { page } = walker;
   await walker.visitTab('customers', getPlural('customer'), 'Maple Court Flats');
   await walker.visitScreen('new-customer', `Add ${getLower('customer')}`);
@@ -73,7 +73,7 @@ export async function walkCustomersTeamAndReports(walker: ScreenWalker): Promise
 }
 
 /** Leaves out the Labels screen, which names the default nouns by design. */
-export async function walkSettings(walker: ScreenWalker): Promise<void> {
+async function walkSettings(walker: ScreenWalker): Promise<void> {
   const { page } = walker;
   await walker.visitTab('settings', 'Settings', 'Your words and workflow');
   await walker.visitScreen('company-profile', 'Company profile');

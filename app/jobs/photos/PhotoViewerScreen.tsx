@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { RunningTimerBar } from '@/components/RunningTimerBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
@@ -126,6 +127,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
           onPress={() => jumpToIndex(index + 1)}
         />
       </View>
+      <RunningTimerBar />
     </View>
   );
 }
