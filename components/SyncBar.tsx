@@ -43,6 +43,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: theme.space.card,
+    paddingVertical: 6,
     backgroundColor: theme.colors[`${tone}Tint`],
   }),
   text: { flex: 1 },

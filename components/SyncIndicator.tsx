@@ -9,6 +9,7 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useHasFailedUpload } from '@/hooks/useUploadState';
 
 const APPEARANCES = {
+  storageFull: { text: 'Not synced', icon: 'alert-circle-outline', color: 'danger' },
   offline: { text: 'Offline', icon: 'cloud-offline-outline', color: 'warning' },
   notSent: { text: 'Not sent', icon: 'alert-circle-outline', color: 'danger' },
   syncing: { text: 'Syncing', icon: 'cloud-upload-outline', color: 'primary' },
@@ -19,6 +20,7 @@ function getSyncState(
   status: ReturnType<typeof useSyncStatus>,
   hasFailedUpload: boolean,
 ): keyof typeof APPEARANCES {
+  if (status.hasStorageError) return 'storageFull';
   if (!status.isOnline) return 'offline';
   if (status.rejectedChangeCount > 0 || hasFailedUpload) return 'notSent';
   return status.pendingChangeCount > 0 || status.isSyncing ? 'syncing' : 'synced';

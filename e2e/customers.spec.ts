@@ -42,6 +42,21 @@ test('an edit keeps what a teammate changed meanwhile', async ({ company, openDe
     .toMatchObject([{ phone: '555-0100', notes: 'Park at the back' }]);
 });
 
+test('a search returns the list to its top', async ({ company, openDevice }) => {
+  for (let index = 10; index < 50; index++) {
+    await company.saveRecord('customer', { name: `Site ${index}` });
+  }
+  const page = await openDevice(company.user);
+  await openTab(page, 'Customers');
+  await getCustomerCard(page, 'Site 10').hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(getCustomerCard(page, 'Site 10')).not.toBeInViewport();
+
+  await page.getByRole('searchbox').fill('site');
+
+  await expect(getCustomerCard(page, 'Site 10')).toBeInViewport();
+});
+
 test('search finds a customer by phone digits', async ({ company, openDevice }) => {
   await company.saveRecord('customer', { name: 'Ada King', phone: '(503) 555-0100' });
   await company.saveRecord('customer', { name: 'Ben Okri', phone: '(503) 555-0199' });

@@ -2,6 +2,7 @@ import { getText, pressButton, setOffline, waitUntilSynced } from './support/act
 import { crashScreen, interruptFirstSync } from './support/failureActions';
 import { expect, test } from './support/fixtures';
 import { createJobOnScreen, getJobCards } from './support/jobActions';
+import { setStorageFull } from './support/worklogActions';
 
 test('a crash in a screen offers recovery and loses no queued change', async ({
   company,
@@ -30,4 +31,14 @@ test('an interrupted first sync carries on after a restart', async ({ company, o
   await page.reload();
 
   await expect(getJobCards(page)).toHaveAccessibleName(/^#1 Harbour Dental/);
+});
+
+test('the header does not say "Synced" while storage is full', async ({ company, openDevice }) => {
+  const page = await openDevice(company.user);
+  await waitUntilSynced(page);
+  await setStorageFull(page, true);
+
+  await company.createJob();
+
+  await expect(getText(page, 'Not synced')).toBeVisible();
 });

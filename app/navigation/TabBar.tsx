@@ -8,6 +8,9 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
+/** A longer title is shortened first when the tabs do not fit. */
+const MAX_SHORT_TITLE_LENGTH = 10;
+
 type OutlinedName<Name> = Name extends `${infer Base}-outline` ? Base & IconName : never;
 
 export function createTabOptions(
@@ -41,7 +44,7 @@ export function TabBar({
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => {
-            const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
+            const { title = '', tabBarIcon } = descriptors[route.key]?.options ?? {};
             const isSelected = index === state.index;
             return (
               <Touchable
@@ -53,7 +56,7 @@ export function TabBar({
                   navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
                   navigation.navigate(route.name, route.params);
                 }}
-                style={styles.tab}
+                style={[styles.tab, title.length > MAX_SHORT_TITLE_LENGTH && styles.longTab]}
               >
                 {tabBarIcon?.({ focused: isSelected, color: '', size: 0 })}
                 <Text
@@ -97,5 +100,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 1,
     paddingVertical: 7,
   },
+  longTab: { flexShrink: 1000 },
   title: { maxWidth: '100%', fontSize: 11, letterSpacing: -0.1 },
 }));

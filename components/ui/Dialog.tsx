@@ -82,6 +82,8 @@ const styles = StyleSheet.create((theme) => ({
     padding: 20,
     paddingBottom: 14,
     borderRadius: theme.radius.sheet,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   },
   texts: { flexGrow: 0, marginBottom: 14 },

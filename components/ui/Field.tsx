@@ -65,8 +65,8 @@ interface FieldValueProps {
 /** The content of a field whose value is picked rather than typed. */
 export function FieldValue({ text, placeholder, icon }: FieldValueProps): ReactElement {
   return (
-    <View aria-hidden style={styles.valueRow}>
-      <Text color={text ? 'text' : 'secondary'} numberOfLines={2} style={styles.fill}>
+    <View aria-hidden style={[styles.valueRow, !icon && styles.withoutIcon]}>
+      <Text color={text ? 'text' : 'secondary'} numberOfLines={1} style={styles.fill}>
         {text ?? placeholder}
       </Text>
       {icon && <Icon name={icon} size={18} />}
@@ -74,14 +74,23 @@ export function FieldValue({ text, placeholder, icon }: FieldValueProps): ReactE
   );
 }
 
-/** Places fields side by side, and stacks them when the text size leaves no room. */
-export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+/** The `minFieldWidth` at which a picker shows a usual name in full. */
+export const NAME_FIELD_WIDTH = 165;
+
+interface FieldRowProps {
+  children: ReactNode;
+  /** In points, at the default text size. */
+  minFieldWidth?: number;
+}
+
+/** Places fields side by side, and stacks them when the screen or the text size leaves no room. */
+export function FieldRow({ children, minFieldWidth = 130 }: FieldRowProps): ReactElement {
   return (
     <View style={styles.fieldRow}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((field) => (
-          <View key={field.key} style={styles.column}>
+          <View key={field.key} style={styles.column(minFieldWidth)}>
             {field}
           </View>
         ))}
@@ -107,9 +116,12 @@ const styles = StyleSheet.create((theme, runtime) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    padding: 12,
+    paddingVertical: 12,
+    paddingLeft: 12,
+    paddingRight: 12,
   },
+  withoutIcon: { paddingRight: 0 },
   fill: { flex: 1, minWidth: 0 },
   fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.gap },
-  column: { flexGrow: 1, flexBasis: 130 * runtime.fontScale },
+  column: (minWidth: number) => ({ flexGrow: 1, flexBasis: minWidth * runtime.fontScale }),
 }));

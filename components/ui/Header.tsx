@@ -58,6 +58,6 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: 54,
   },
   rightSide: { justifyContent: 'flex-end' },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', minWidth: 8 },
   title: { flexShrink: 1 },
 }));

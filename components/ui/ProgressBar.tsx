@@ -11,12 +11,14 @@ interface ProgressBarProps {
   fraction: number;
   accessibilityLabel: string;
   color?: ColorName;
+  trackColor?: ColorName;
 }
 
 export function ProgressBar({
   fraction,
   accessibilityLabel,
   color = 'primaryFill',
+  trackColor = 'border',
 }: ProgressBarProps): ReactElement {
   const percent = Math.round(Math.min(1, fraction) * 100);
   return (
@@ -26,18 +28,17 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={styles.bar(trackColor)}
     >
       <PlainView style={{ width: `${percent}%` }}>
-        <View style={styles.fill(color)} />
+        <View style={styles.bar(color)} />
       </PlainView>
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  track: { height: 6, borderRadius: theme.radius.pill, backgroundColor: theme.colors.border },
-  fill: (color: ColorName) => ({
+  bar: (color: ColorName) => ({
     height: 6,
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors[color],

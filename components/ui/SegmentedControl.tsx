@@ -54,7 +54,7 @@ const styles = StyleSheet.create((theme) => ({
   segment: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    padding: 6,
     borderRadius: theme.radius.input,
   },
   selectedSegment: { backgroundColor: theme.colors.primaryFill },

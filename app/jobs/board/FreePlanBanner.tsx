@@ -29,7 +29,12 @@ export function FreePlanBanner(): ReactElement | null {
         {usage}
       </Text>
       <View style={styles.meter}>
-        <ProgressBar fraction={jobCount / jobLimit} accessibilityLabel={usage} color={color} />
+        <ProgressBar
+          fraction={jobCount / jobLimit}
+          accessibilityLabel={usage}
+          color={color}
+          trackColor={`${color}Border`}
+        />
       </View>
       <Icon name="chevron-forward" size={18} color={color} />
     </Touchable>
@@ -43,6 +48,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.gap,
     marginHorizontal: theme.space.gutter,
     paddingHorizontal: 13,
+    paddingVertical: 6,
     borderRadius: theme.radius.input,
     backgroundColor: theme.colors[`${color}Tint`],
   }),

@@ -3,7 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { DateField } from '@/components/DateTimeFields';
 import { FormScreen } from '@/components/FormScreen';
-import { FieldRow } from '@/components/ui/Field';
+import { FieldRow, NAME_FIELD_WIDTH } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
@@ -77,7 +77,7 @@ export function JobEditScreen({ route }: ScreenProps<'JobEdit'>): ReactElement {
         {...form.bindField('issue')}
       />
       <DateField label={labels.deadline.singular} isClearable {...form.bindField('deadline')} />
-      <FieldRow>
+      <FieldRow minFieldWidth={NAME_FIELD_WIDTH}>
         <SelectField
           label="Status"
           options={statuses.map(({ id, name }) => ({ value: id, title: name }))}

@@ -7,7 +7,7 @@ import { EmployeeField } from '@/app/jobs/EmployeeField';
 import { DateField, TimeField } from '@/components/DateTimeFields';
 import { FormSheet } from '@/components/FormSheet';
 import { Badge } from '@/components/ui/Badge';
-import { FieldRow } from '@/components/ui/Field';
+import { FieldRow, NAME_FIELD_WIDTH } from '@/components/ui/Field';
 import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -20,6 +20,9 @@ import type { TripFields } from '@/models/tripForm';
 import { calculateDistance, calculateMinutes } from '@/models/totals';
 
 import { useTripForm } from './useTripForm';
+
+/** In points. A label that wrapped would push its field below the one beside it. */
+const LABEL_CHARACTER_WIDTH = 7.5;
 
 interface TripFormSheetProps {
   jobId: string;
@@ -42,6 +45,7 @@ export function TripFormSheet({
     initialVehicleId,
   });
   const staysOpen = form.values.endOdometer === '' && form.values.endTime === '';
+  const labelLength = Math.max(labels.vehicle.singular.length, labels.employee.singular.length);
   const verb = trip ? (trip.endAt === null ? 'Finish' : 'Edit') : 'Log';
 
   return (
@@ -51,7 +55,7 @@ export function TripFormSheet({
       submitTitle={staysOpen && !trip ? `Start ${labels.trip.lower}` : 'Save'}
       footer={trip && <DeleteEntryButton entity="trip" id={trip.id} label={labels.trip} />}
     >
-      <FieldRow>
+      <FieldRow minFieldWidth={Math.max(NAME_FIELD_WIDTH, labelLength * LABEL_CHARACTER_WIDTH)}>
         <SelectField
           label={labels.vehicle.singular}
           options={vehicles.map((vehicle) => ({ value: vehicle.id, title: vehicle.name }))}
