@@ -47,6 +47,7 @@ class Identity:
     subject: str
     name: str | None
     email: str | None
+    is_email_verified: bool
     is_email_authoritative: bool
     nonce: str | None
 
@@ -85,6 +86,7 @@ def verify_id_token(
         subject=claims["sub"],
         name=claims.get("name"),
         email=claims.get("email"),
+        is_email_verified=_is_true(claims.get("email_verified")),
         is_email_authoritative=_is_email_authoritative(provider, claims),
         nonce=claims.get("nonce"),
     )

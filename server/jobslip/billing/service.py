@@ -50,5 +50,7 @@ def require_pubsub_token(
     identity = verify_id_token(
         id_token, provider=Provider.GOOGLE, audiences=[audience], key_source=key_source
     )
+    if not identity.is_email_verified:
+        raise ApiError(ErrorCode.INVALID_TOKEN, "email_verified claim is not true")
     if identity.email != settings.google_play_push_email:
         raise ApiError(ErrorCode.INVALID_TOKEN, "email claim is not GOOGLE_PLAY_PUSH_EMAIL")

@@ -175,7 +175,11 @@ def test_malformed_notification_is_refused(google_play, push_notification):
     )
 
 
-@pytest.mark.parametrize("claims", [{"aud": "other"}, {"email": "other@jobslip.example"}], ids=str)
+@pytest.mark.parametrize(
+    "claims",
+    [{"aud": "other"}, {"email": "other@jobslip.example"}, {"email_verified": False}],
+    ids=str,
+)
 def test_notification_of_another_sender_is_refused(google_play, push_notification, claims):
     assert push_notification(build_notification("token"), **claims).status_code == 401
 
