@@ -100,6 +100,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 1,
     paddingVertical: 7,
   },
-  longTab: { flexShrink: 1000 },
+  longTab: { flexShrink: 100_000 },
   title: { maxWidth: '100%', fontSize: 11, letterSpacing: -0.1 },
 }));

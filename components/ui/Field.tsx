@@ -60,13 +60,19 @@ interface FieldValueProps {
   text: string | undefined;
   placeholder: string;
   icon?: IconName;
+  maxLineCount?: number;
 }
 
 /** The content of a field whose value is picked rather than typed. */
-export function FieldValue({ text, placeholder, icon }: FieldValueProps): ReactElement {
+export function FieldValue({
+  text,
+  placeholder,
+  icon,
+  maxLineCount = 2,
+}: FieldValueProps): ReactElement {
   return (
     <View aria-hidden style={[styles.valueRow, !icon && styles.withoutIcon]}>
-      <Text color={text ? 'text' : 'secondary'} numberOfLines={1} style={styles.fill}>
+      <Text color={text ? 'text' : 'secondary'} numberOfLines={maxLineCount} style={styles.fill}>
         {text ?? placeholder}
       </Text>
       {icon && <Icon name={icon} size={18} />}

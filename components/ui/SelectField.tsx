@@ -20,7 +20,9 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
   const { label, error, hint, options, value, placeholder = 'Choose' } = props;
   const openOverlay = useOpenOverlay();
   const title = options.find((option) => option.value === value)?.title;
-  const fieldValue = <FieldValue text={title} placeholder={placeholder} icon="chevron-down" />;
+  const fieldValue = (
+    <FieldValue text={title} placeholder={placeholder} icon="chevron-down" maxLineCount={1} />
+  );
 
   return (
     <FieldFrame label={label} error={error} hint={hint}>
