@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -6,40 +6,48 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
+  index: number;
   title: string;
-  count?: number;
+  count: number;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (index: number) => void;
+  onMeasure: (index: number, offset: number) => void;
 }
 
 /** One choice of a `ChipRow`. */
-export function Chip({ title, count, isSelected, onPress }: ChipProps): ReactElement {
+export const Chip = memo(function Chip({
+  index,
+  title,
+  count,
+  isSelected,
+  onSelect,
+  onMeasure,
+}: ChipProps): ReactElement {
   return (
     <Touchable
       role="tab"
-      aria-label={count === undefined ? title : `${title}, ${count}`}
+      aria-label={`${title}, ${count}`}
       aria-selected={isSelected}
-      onPress={() => onPress()}
+      onPress={() => onSelect(index)}
+      onLayout={(event) => onMeasure(index, event.nativeEvent.layout.x)}
       style={styles.target}
     >
       <View style={styles.pill(isSelected)}>
         <Text variant="detail" weight="semibold" color={isSelected ? 'onFill' : 'text'}>
           {title}
         </Text>
-        {count !== undefined && (
-          <Text
-            variant="detail"
-            weight="semibold"
-            color={isSelected ? 'onFill' : 'secondary'}
-            isNumeric
-          >
-            {count}
-          </Text>
-        )}
+        <Text
+          variant="detail"
+          weight="semibold"
+          color={isSelected ? 'onFill' : 'secondary'}
+          isNumeric
+        >
+          {count}
+        </Text>
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   target: { justifyContent: 'center' },

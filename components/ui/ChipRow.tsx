@@ -7,25 +7,25 @@ import { Chip } from './Chip';
 /** How much of the preceding chip stays visible when the selection scrolls into view. */
 const LEADING_OFFSET = 130;
 
-interface ChipRowProps<Value extends string> {
-  options: readonly { value: Value; title: string; count?: number }[];
-  value: Value | null;
-  onChange: (value: Value) => void;
+interface ChipRowProps {
+  options: readonly { title: string; count: number }[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
 }
 
 /** A horizontally scrolling single choice. It includes the screen's side gutters. */
-export function ChipRow<Value extends string>({
-  options,
-  value,
-  onChange,
-}: ChipRowProps<Value>): ReactElement {
+export function ChipRow({ options, selectedIndex, onSelect }: ChipRowProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const chipOffsets = useRef(new Map<Value | null, number>());
+  const chipOffsets = useRef(new Map<number, number>());
+
+  function storeOffset(index: number, offset: number): void {
+    chipOffsets.current.set(index, offset);
+  }
 
   useEffect(() => {
-    const offset = chipOffsets.current.get(value) ?? 0;
+    const offset = chipOffsets.current.get(selectedIndex) ?? 0;
     scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - LEADING_OFFSET) });
-  }, [value]);
+  }, [selectedIndex]);
 
   return (
     <View>
@@ -36,20 +36,16 @@ export function ChipRow<Value extends string>({
         keyboardShouldPersistTaps="handled"
       >
         <View role="tablist" style={styles.row}>
-          {options.map((option) => (
-            <View
-              key={option.value}
-              onLayout={(event) =>
-                chipOffsets.current.set(option.value, event.nativeEvent.layout.x)
-              }
-            >
-              <Chip
-                title={option.title}
-                count={option.count}
-                isSelected={option.value === value}
-                onPress={() => onChange(option.value)}
-              />
-            </View>
+          {options.map(({ title, count }, index) => (
+            <Chip
+              key={index}
+              index={index}
+              title={title}
+              count={count}
+              isSelected={index === selectedIndex}
+              onSelect={onSelect}
+              onMeasure={storeOffset}
+            />
           ))}
         </View>
       </ScrollView>

@@ -23,15 +23,9 @@ export const BoardColumns = memo(function BoardColumns({ query }: { query: strin
   return (
     <>
       <ChipRow
-        options={columns.map(({ status, jobs }) => ({
-          value: status.id,
-          title: status.name,
-          count: jobs.length,
-        }))}
-        value={columns[pager.selectedIndex]?.status.id ?? null}
-        onChange={(statusId) =>
-          pager.selectColumn(columns.findIndex(({ status }) => status.id === statusId))
-        }
+        options={columns.map(({ status, jobs }) => ({ title: status.name, count: jobs.length }))}
+        selectedIndex={pager.selectedIndex}
+        onSelect={pager.selectColumn}
       />
       <ScrollView
         ref={scrollViewRef}
