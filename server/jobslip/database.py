@@ -15,8 +15,14 @@ from starlette.requests import HTTPConnection
 
 CONNECT_TIMEOUT_SECONDS = 5
 
-# Releases the workspace lock of a host that died in the middle of a transaction.
-_COMMON_SETTINGS = {"idle_in_transaction_session_timeout": "2min"}
+_COMMON_SETTINGS = {
+    # Releases the workspace lock of a host that died in the middle of a transaction.
+    "idle_in_transaction_session_timeout": "2min",
+    # Python compares datetimes of one zone by local time, which repeats when daylight saving ends.
+    "TimeZone": "UTC",
+    # psycopg parses timestamps in no other style.
+    "DateStyle": "ISO",
+}
 
 
 def create_database_engine(
@@ -28,7 +34,7 @@ def create_database_engine(
     """
     engine = create_engine(
         database_url,
-        # The connection that was used last has its statements prepared and its caches warm.
+        # The connection that was used last has its statements prepared and its caches filled.
         pool_use_lifo=True,
         hide_parameters=True,
         connect_args={
