@@ -1,13 +1,15 @@
 """The threads and connections on which pushes, pulls and frames run.
 
-They are apart from the request pool, so that sync never waits behind a slow request, and apart
-from each other, so that no read waits behind pushes that wait for a lock.
+They are separate from the request pool, so that sync never waits behind a slow request, and from
+each other, so that no read waits behind pushes that wait for a lock.
 """
 
 import asyncio
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from typing import TypeVar
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 from sqlalchemy import Connection
 from sqlalchemy.exc import DBAPIError
@@ -16,6 +18,8 @@ from jobslip.database import create_database_engine
 
 READ_POOL_SIZE = 4
 PUSH_POOL_SIZE = 6
+# One holds the workspace lock, and one waits for it.
+MAX_CONNECTIONS_PER_WORKSPACE = 2
 
 Result = TypeVar("Result")
 
@@ -31,6 +35,7 @@ _PLANNER_SETTINGS = {
 class SyncPool:
     def __init__(self, database_url: str, *, size: int, isolation_level: str) -> None:
         self._executor = ThreadPoolExecutor(size)
+        self._semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
         self._engine = create_database_engine(
             database_url,
             settings=_PLANNER_SETTINGS,
@@ -45,6 +50,15 @@ class SyncPool:
         It is called again if its pooled connection was lost, which saves a ping before each use.
         """
         return await asyncio.wrap_future(self._executor.submit(self._run_with_retry, operation))
+
+    async def run_locking_operation(
+        self, workspace_id: UUID, operation: Callable[[Connection], Result]
+    ) -> Result:
+        """Like `run_operation`, but a wait for the lock of `workspace_id` cannot fill the pool."""
+        new_semaphore = asyncio.Semaphore(MAX_CONNECTIONS_PER_WORKSPACE)
+        semaphore = self._semaphores.setdefault(workspace_id, new_semaphore)
+        async with semaphore:
+            return await self.run_operation(operation)
 
     def close(self) -> None:
         self._executor.shutdown()

@@ -21,7 +21,9 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 async def push_changes(request: Request, body: PushRequest, user_id: CurrentUserId) -> Response:
     """Apply changes in order. Each gets its own result, and a replay writes nothing."""
     push_pool: SyncPool = request.app.state.push_pool
-    response = await push_pool.run_operation(partial(apply_changes, user_id=user_id, request=body))
+    response = await push_pool.run_locking_operation(
+        body.workspace_id, partial(apply_changes, user_id=user_id, request=body)
+    )
     return Response(
         response.model_dump_json(by_alias=True, exclude_none=True), media_type="application/json"
     )

@@ -9,6 +9,7 @@ from sqlalchemy import text, update
 
 from jobslip.errors import ApiError, ErrorCode
 from jobslip.models import Member
+from jobslip.sync.pools import PUSH_POOL_SIZE
 from jobslip.workspaces.lock import lock_workspace
 from tests.factories import build_change
 from tests.support.locks import wait_until_lock_is_awaited
@@ -110,3 +111,21 @@ def test_push_of_a_non_member_does_not_wait_for_the_lock(owner, other_owner, ses
     response = replace(other_owner, workspace_id=owner.workspace_id).send_push()
 
     assert response.json()["errorCode"] == "membership_ended"
+
+
+def test_pushes_that_wait_for_one_workspace_do_not_block_another(owner, other_owner, session):
+    lock = lock_workspace(session, owner.workspace_id)
+    request_count = PUSH_POOL_SIZE * 2
+    with ThreadPoolExecutor(request_count + 1) as executor:
+        try:
+            for _ in range(request_count):
+                executor.submit(owner.send_push)
+            wait_until_lock_is_awaited(session)
+            # Several in a row, so that the last ones follow the whole burst.
+            status_codes = executor.submit(
+                lambda: {other_owner.send_push().status_code for _ in range(10)}
+            )
+
+            assert status_codes.result(TIMEOUT_SECONDS) == {200}
+        finally:
+            lock.commit()
