@@ -31,9 +31,11 @@ async def read_member_page(
         return bounds
 
     range_length = max(ceil((bounds.cursor - since) / MAX_RANGE_COUNT), MIN_RANGE_LENGTH)
+    # A short page also takes the rows that were committed since `bounds` was read.
+    last_version = max(bounds.cursor, since + PAGE_ROW_COUNT)
     reads = [
         partial(read_page, workspace_id=workspace_id, since=start, version_count=end - start)
-        for start, end in pairwise([*range(since, bounds.cursor, range_length), bounds.cursor])
+        for start, end in pairwise([*range(since, bounds.cursor, range_length), last_version])
     ]
     first_page, *later_pages = await asyncio.gather(*map(read_pool.run_operation, reads))
     if first_page is None or user_id not in first_page.user_ids:

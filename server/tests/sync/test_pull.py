@@ -4,6 +4,7 @@ import pytest
 
 from jobslip.sync import pull
 from jobslip.sync.page import MAX_PAGE_BYTES
+from jobslip.sync.pull import read_page
 from jobslip.sync.schemas import PullResponse
 from tests.factories import build_change
 from tests.support.records import DELETE, create_all_records
@@ -131,3 +132,18 @@ def test_cursor_skips_no_row_of_concurrent_writers(owner, monkeypatch, min_range
             cursor = page["cursor"]
 
     assert sorted(pulled_ids) == sorted(write.result() for write in writes)
+
+
+def test_short_page_includes_a_write_that_follows_its_bounds(owner, monkeypatch):
+    since = get_latest_version(owner)
+    owner.save_record("customer", {"name": "Ada"})
+
+    def write_and_read_page(connection, **options):
+        owner.save_record("customer", {"name": "Grace"})
+        return read_page(connection, **options)
+
+    monkeypatch.setattr(pull, "read_page", write_and_read_page)
+
+    page = owner.send_pull(since).json()
+
+    assert (len(list_rows(page)), page["hasMore"]) == (2, False)
