@@ -22,7 +22,7 @@ class CompressionMiddleware:
         if scope["type"] != "http" or "gzip" not in Headers(scope=scope).get("accept-encoding", ""):
             return await self.app(scope, receive, send)
 
-        # Held back until the compressed length is known. A JSON body arrives as one message.
+        # Buffered until the compressed length is known. A JSON body arrives as one message.
         start_message: Message | None = None
 
         async def send_compressed(message: Message) -> None:

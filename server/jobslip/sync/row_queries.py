@@ -1,4 +1,4 @@
-"""The SQL of a push. Ids and rows travel as JSON, in a parameter named after their table."""
+"""The SQL of a push. Ids and rows are passed as JSON, in a parameter named after their table."""
 
 from functools import cache, lru_cache
 from typing import Any

@@ -1,6 +1,6 @@
 """The workspace lock, which every write to a synced row holds.
 
-It hands out versions in commit order, so a pull cursor never skips a row, and it makes job
+It assigns versions in commit order, so a pull cursor never skips a row, and it makes job
 numbers, the job limit and the seat limit free of races.
 """
 
