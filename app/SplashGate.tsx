@@ -6,9 +6,7 @@ import { FONT_ASSETS } from '@/constants/fonts';
 import { useDeviceSettings } from '@/hooks/useDeviceSettings';
 import { useSession } from '@/hooks/useSession';
 
-void SplashScreen.preventAutoHideAsync();
-
-/** Keeps the splash screen up until the first screen can be drawn in its fonts and theme. */
+/** Hides the splash screen, which the entry holds, once the first screen can be drawn in its fonts and theme. */
 export function SplashGate({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const areSettingsLoaded = useDeviceSettings().isLoaded;

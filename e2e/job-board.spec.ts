@@ -55,6 +55,15 @@ test('paging sideways selects the next column', async ({ company, openDevice }) 
   await expect(getJobCards(page)).toHaveText([/Maple Court/]);
 });
 
+test('the chips scroll to keep the selection in view', async ({ company, openDevice }) => {
+  await company.createJob();
+  const page = await openDevice(company.user);
+
+  await getColumnChip(page, 'Done', 0).click();
+
+  await expect(getColumnChip(page, 'Invoiced', 0)).toBeInViewport({ ratio: 1 });
+});
+
 test('a tablet shows several columns at once', async ({ company, openDevice }) => {
   await company.createJob('Harbour Dental');
   await company.createJob('Maple Court', { statusId: await findStatusId(company, 'Done') });

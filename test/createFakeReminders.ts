@@ -1,7 +1,7 @@
 import type { ReminderContent, Reminders } from '@/services/reminders/Reminders';
 import { listWeeklyTriggers, type WeeklyTrigger } from '@/services/reminders/weeklyTriggers';
 
-interface FakeReminders extends Reminders {
+export interface FakeReminders extends Reminders {
   /** The answer to every permission request and check. */
   isPermitted: boolean;
   scheduledReminders: (WeeklyTrigger & ReminderContent)[];

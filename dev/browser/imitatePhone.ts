@@ -12,9 +12,9 @@ export function imitatePhone(): void {
   document.addEventListener(
     'scroll',
     ({ target }) => {
-      if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
-        target.scrollTop = 0;
-      }
+      // Any assignment would also cancel a horizontal scroll animation.
+      if (!(target instanceof HTMLElement) || target.scrollTop === 0) return;
+      if (getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
     },
     { capture: true },
   );

@@ -26,7 +26,7 @@ console.log(`Browser: http://localhost:${expoPort}`);
 console.log(`Phone:   http://${findLocalAddress()}:${expoPort} (in a development build)`);
 console.log(`API:     http://localhost:${apiPort}/docs`);
 
-concurrently(
+const { commands, result } = concurrently(
   [
     {
       name: 'api',
@@ -42,7 +42,12 @@ concurrently(
   ],
   {
     killOthersOn: ['failure', 'success'],
-    // Detached, each process gets Ctrl-C once. A second SIGINT would abort the API's shutdown.
+    // Detached, the processes get signals from this script only.
     spawn: (command, options) => spawn(command, { ...options, shell: true, detached: true }),
   },
-).result.catch(() => process.exit(1));
+);
+result.catch(() => process.exit(1));
+
+// By default Ctrl-C is forwarded as SIGINT, which aborts a shutdown that the API has already begun.
+process.removeAllListeners('SIGINT');
+process.on('SIGINT', () => commands.forEach((command) => command.kill('SIGTERM')));
